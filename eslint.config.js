@@ -11,7 +11,16 @@ export default defineConfig([
     files: ['apps/mobile/**'],
     // tsc already checks imports, and these rules parse every package again to do so.
     rules: Object.fromEntries(
-      ['no-unresolved', 'namespace', 'named', 'default', 'export', 'no-duplicates', 'no-named-as-default', 'no-named-as-default-member'].map((rule) => [`import/${rule}`, 'off'])
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-duplicates',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off'])
     ),
   },
   {

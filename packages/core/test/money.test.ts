@@ -26,7 +26,9 @@ test('case 1: a promotion price is rounded per unit', () => {
 
 test('case 2: the best promotion wins and the old price is only shown', () => {
   const endsAt = new Date();
-  const best = bestPromotion([10, 20, null].map((p) => ({ id: `${p}`, discountPercent: p, endsAt })));
+  const best = bestPromotion(
+    [10, 20, null].map((p) => ({ id: `${p}`, discountPercent: p, endsAt }))
+  );
   expect(totals([line(1000, 0, best.discountPercent)])).toMatchObject({
     goods: 800_00,
     discount: 200_00,

@@ -22,7 +22,10 @@ export function percentOff(price: number, crossedOut: number): number {
 
 export type PromotionState = 'upcoming' | 'running' | 'ended';
 
-export function promotionState(period: { startsAt: Date; endsAt: Date }, now: Date): PromotionState {
+export function promotionState(
+  period: { startsAt: Date; endsAt: Date },
+  now: Date
+): PromotionState {
   if (now >= period.endsAt) return 'ended';
   return now < period.startsAt ? 'upcoming' : 'running';
 }

@@ -1,0 +1,3 @@
+import type { Routes } from '../http/serve';
+
+export const importRoutes: Routes[] = [];
