@@ -1,0 +1,19 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { useColours, type Colour } from '~/theme/colours';
+
+interface Props {
+  icon: LucideIcon;
+  colour?: Colour;
+  size?: number;
+  filled?: boolean;
+}
+
+export function Icon({ icon: Shape, colour = 'ink', size = 20, filled }: Props) {
+  const value = useColours()[colour];
+  return (
+    <View aria-hidden>
+      <Shape color={value} fill={filled ? value : 'none'} size={size} />
+    </View>
+  );
+}

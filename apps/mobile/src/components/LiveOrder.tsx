@@ -1,0 +1,3 @@
+export function LiveOrder() {
+  return null;
+}

@@ -1,0 +1,22 @@
+import { StoreStockScreen } from '~/screens/storeStock/StoreStockScreen';
+import { CheckoutScreen } from '~/screens/checkout/CheckoutScreen';
+import { OrdersScreen } from '~/screens/orders/OrdersScreen';
+import { OrderScreen } from '~/screens/orders/OrderScreen';
+import { FavouriteStoresScreen } from '~/screens/favouriteStores/FavouriteStoresScreen';
+import type { ScreenTable } from './types';
+
+export type OrderParams = {
+  StoreStock: { productId: string; variantId: string };
+  Checkout: undefined;
+  Orders: undefined;
+  Order: { id: string };
+  FavouriteStores: undefined;
+};
+
+export const orderScreens: ScreenTable<OrderParams> = {
+  StoreStock: { component: StoreStockScreen, link: 'product/:productId/stock/:variantId' },
+  Checkout: { component: CheckoutScreen, link: 'checkout', signedIn: true },
+  Orders: { component: OrdersScreen, link: 'orders', signedIn: true },
+  Order: { component: OrderScreen, link: 'orders/:id', signedIn: true },
+  FavouriteStores: { component: FavouriteStoresScreen, link: 'account/stores', signedIn: true },
+};

@@ -1,0 +1,3 @@
+export function FavouriteStoresScreen() {
+  return null;
+}

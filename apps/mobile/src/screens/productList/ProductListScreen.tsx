@@ -1,0 +1,3 @@
+export function ProductListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StoreStockScreen() {
+  return null;
+}
