@@ -25,3 +25,10 @@ export const refusal = (code: string, message: string, details?: object) =>
   new ShopError(409, code, message, details);
 
 export const unavailable = (message: string) => new ShopError(503, 'unavailable', message);
+
+/** Ends a command with its message alone, and no stack. */
+export class CommandError extends Error {}
+
+/** The `code` of a system or database error, such as `ENOENT` or `23505`. */
+export const codeOf = (error: unknown): string =>
+  error instanceof Error && 'code' in error ? String(error.code) : '';

@@ -1,30 +1,28 @@
 import { Command } from 'commander';
-import { openCatalogue } from '../catalogue/catalogue';
-import { openEmbedded } from '../db/embedded';
-import { migrate } from '../db/migrate';
-import { buildApp } from '../http/app';
-import { readSettings } from '../settings';
-import { systemClock as clock } from '../shop';
+import manifest from '../../../../package.json' with { type: 'json' };
+import { CommandError, ShopError } from '../errors';
 import { addImportCommands } from './importCommands';
 import { addOrderCommands } from './orderCommands';
+import { addShopCommands } from './shopCommands';
 import { addTillCommands } from './tillCommands';
 
-const program = new Command('kids-store');
+const program = new Command('kids-store')
+  .description(manifest.description)
+  .version(manifest.version);
 
-program
-  .command('demo')
-  .option('--port <n>', 'port', '3000')
-  .option('--data <dir>', 'data folder', '.data/demo')
-  .action(async (flags: { port: string; data: string }) => {
-    const { db } = await openEmbedded(flags.data);
-    await migrate(db);
-    const settings = readSettings('demo', process.env);
-    const app = await buildApp({ db, clock, settings, catalogue: await openCatalogue(db, clock) });
-    console.log(await app.listen({ port: Number(flags.port), host: '127.0.0.1' }));
-  });
-
+addShopCommands(program);
 addOrderCommands(program);
 addTillCommands(program);
 addImportCommands(program);
 
-await program.parseAsync();
+/** A system error, such as a folder that cannot be written, already names its cause and its path. */
+const speaksForItself = (error: unknown): error is Error =>
+  error instanceof CommandError ||
+  error instanceof ShopError ||
+  (error instanceof Error && 'syscall' in error);
+
+// Not awaited: chunks that are loaded later import this one, and would wait for it.
+program.parseAsync().catch((error: unknown) => {
+  console.error(speaksForItself(error) ? error.message : error);
+  process.exit(1);
+});

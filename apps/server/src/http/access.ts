@@ -24,8 +24,7 @@ const shopper = async (shop: Shop, token: string) => {
 const guards: { [A in Exclude<Access, 'public'>]: Guard<A> } = {
   optional: shopper,
   shopper,
-  admin: async ({ settings: { adminToken } }, token) =>
-    adminToken && hashToken(token) === hashToken(adminToken) ? {} : null,
+  admin: async ({ settings }, token) => (hashToken(token) === settings.adminTokenHash ? {} : null),
   till: async (shop, token) => {
     const till = await tillOf(shop, token);
     return till && { till };
