@@ -78,10 +78,10 @@ export async function runShop({ data, ...endpoint }: ShopFlags, demo?: Seed): Pr
   await work();
   await app.ready();
   const { host } = endpoint;
-  await app.listen({ host, port: endpoint.port }).catch((error) => cannotListen(endpoint, error));
+  const bound = await app.listen({ ...endpoint }).catch((error) => cannotListen(endpoint, error));
   const stopJobs = repeat(work, JOB_PAUSE_MS);
   const stopped = stopSignal();
-  const port = app.addresses()[0]?.port ?? endpoint.port;
+  const port = endpoint.port || Number(new URL(bound).port);
   await writeNote(data, 'address', urlOf({ host, port }));
   console.log(bannerOf(settings, { host, port, hasApp, tokenPlace: token.place }));
 
