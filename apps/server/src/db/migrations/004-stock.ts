@@ -7,7 +7,8 @@ create table stores (
   address text not null,
   lat double precision not null,
   lng double precision not null,
-  open_hours text not null
+  open_hours text not null,
+  active boolean not null default true
 );
 
 insert into stores values
@@ -18,6 +19,7 @@ create table stock_levels (
   store_id uuid not null references stores,
   qty integer not null check (qty >= 0),
   reserved integer not null default 0 check (reserved >= 0),
+  available integer not null generated always as (greatest(0, qty - reserved)) stored,
   updated_at timestamptz not null,
   primary key (variant_id, store_id)
 );

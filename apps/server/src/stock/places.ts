@@ -1,0 +1,28 @@
+import type { StoreKind } from '@kids-store/core';
+import type { Db } from '../db/database';
+
+export const STORE_COLUMNS = [
+  'id',
+  'name',
+  'city',
+  'address',
+  'lat',
+  'lng',
+  'openHours',
+  'kind',
+] as const;
+
+/** Stores and pick-up points, open or closed. The warehouse is not a place. */
+export const places = (db: Db) =>
+  db
+    .selectFrom('stores')
+    .select(STORE_COLUMNS)
+    .where('kind', '<>', 'warehouse')
+    .$narrowType<{ kind: StoreKind }>();
+
+const collator = new Intl.Collator('ru', { numeric: true });
+
+type Named = { id: string; city: string; name: string };
+
+export const byCityAndName = (a: Named, b: Named): number =>
+  collator.compare(a.city, b.city) || collator.compare(a.name, b.name) || (a.id < b.id ? -1 : 1);
