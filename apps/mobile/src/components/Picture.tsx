@@ -1,16 +1,20 @@
 import { Image, type ImageProps } from 'expo-image';
+import type { LucideIcon } from 'lucide-react-native';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { mediaUrl } from '~/api/address';
 import { Icon } from './Icon';
 
-interface Props extends Pick<ImageProps, 'contentFit' | 'priority' | 'placeholder'> {
+interface Props extends Pick<ImageProps, 'contentFit' | 'priority'> {
   imageKey: string | null | undefined;
   width: number;
   height?: number;
   /** Left out for a picture whose meaning is in the text beside it. */
   label?: string;
+  /** The width of a smaller copy that is already loaded, shown until this one is. */
+  previewWidth?: number;
+  fallback?: LucideIcon;
   className?: string;
 }
 
@@ -22,6 +26,8 @@ export function Picture({
   width,
   height = width,
   label = '',
+  previewWidth,
+  fallback = ImageOff,
   className = 'bg-page',
   ...rest
 }: Props) {
@@ -33,6 +39,8 @@ export function Picture({
       {imageKey && imageKey !== failedKey ? (
         <Image
           source={mediaUrl(imageKey, width)}
+          placeholder={previewWidth ? mediaUrl(imageKey, previewWidth) : undefined}
+          placeholderContentFit="contain"
           recyclingKey={imageKey}
           alt={label}
           accessibilityLabel={label}
@@ -42,7 +50,7 @@ export function Picture({
           {...rest}
         />
       ) : (
-        <Icon icon={ImageOff} colour="edge" size={Math.min(40, width / 3)} />
+        <Icon icon={fallback} colour="edge" size={Math.min(40, width / 2)} />
       )}
     </View>
   );

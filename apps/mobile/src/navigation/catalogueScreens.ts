@@ -1,3 +1,4 @@
+import type { ListQuery } from '~/api/catalogue';
 import { ProductListScreen } from '~/screens/productList/ProductListScreen';
 import { SearchScreen } from '~/screens/search/SearchScreen';
 import { ProductScreen } from '~/screens/product/ProductScreen';
@@ -7,7 +8,7 @@ import { FavouritesScreen } from '~/screens/favourites/FavouritesScreen';
 import type { ScreenTable } from './types';
 
 export type CatalogueParams = {
-  ProductList: { category?: string } | undefined;
+  ProductList: ListQuery | undefined;
   Search: undefined;
   Product: { id: string };
   Promotions: undefined;

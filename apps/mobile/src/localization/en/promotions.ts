@@ -1,1 +1,17 @@
-export const promotions = {} as const;
+export const promotions = {
+  title: 'Promotions',
+  shortcut: 'Sale',
+  promotion: 'Promotion',
+  onSale: 'On sale',
+  lowPrices: 'Low prices',
+  until: 'until {{date}}',
+  hoursLeft_one: '{{count}} hour left',
+  hoursLeft_other: '{{count}} hours left',
+  minutesLeft_one: '{{count}} minute left',
+  minutesLeft_other: '{{count}} minutes left',
+  ended: 'This promotion has ended',
+  endedHint: '“{{title}}” is over, and its prices no longer apply.',
+  running: 'Running now',
+  none: 'No promotions right now',
+  noneHint: 'New ones will appear here as soon as they start.',
+} as const;

@@ -1,1 +1,19 @@
-export const promotions = {};
+export const promotions = {
+  title: 'Акции',
+  shortcut: 'Акции',
+  promotion: 'Акция',
+  onSale: 'Со скидкой',
+  lowPrices: 'Низкие цены',
+  until: 'до {{date}}',
+  hoursLeft_one: 'остался {{count}} час',
+  hoursLeft_few: 'осталось {{count}} часа',
+  hoursLeft_many: 'осталось {{count}} часов',
+  minutesLeft_one: 'осталась {{count}} минута',
+  minutesLeft_few: 'осталось {{count}} минуты',
+  minutesLeft_many: 'осталось {{count}} минут',
+  ended: 'Акция закончилась',
+  endedHint: 'Цены акции «{{title}}» больше не действуют.',
+  running: 'Идут сейчас',
+  none: 'Сейчас акций нет',
+  noneHint: 'Новые появятся здесь, как только начнутся.',
+} as const;
