@@ -15,8 +15,9 @@ export interface OrderTables {
     id: Generated<string>;
     number: Generated<number>;
     userId: string;
-    idempotencyKey: string;
-    requestHash: string;
+    /** Erased with the phone and address, as is the hash. */
+    idempotencyKey: string | null;
+    requestHash: string | null;
     status: OrderStatus;
     deliveryMethod: DeliveryMethod;
     storeId: string | null;
@@ -47,4 +48,6 @@ export interface OrderTables {
     bonusRate: BasisPoints;
     qty: number;
   };
+  /** Kept by a trigger on `orders`. */
+  orderTallies: { status: OrderStatus; deliveryMethod: DeliveryMethod; orders: number };
 }

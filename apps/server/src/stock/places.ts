@@ -1,4 +1,5 @@
 import type { StoreKind } from '@kids-store/core';
+import { sql } from 'kysely';
 import type { Db } from '../db/database';
 
 export const STORE_COLUMNS = [
@@ -19,6 +20,12 @@ export const places = (db: Db) =>
     .select(STORE_COLUMNS)
     .where('kind', '<>', 'warehouse')
     .$narrowType<{ kind: StoreKind }>();
+
+/** The row of `stores` in scope, as the JSON of a Store. */
+export const storeJson = sql.raw(`json_build_object(
+  'id', stores.id, 'name', stores.name, 'city', stores.city, 'address', stores.address,
+  'lat', stores.lat, 'lng', stores.lng, 'openHours', stores.open_hours, 'kind', stores.kind
+)`);
 
 const collator = new Intl.Collator('ru', { numeric: true });
 

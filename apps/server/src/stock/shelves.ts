@@ -1,5 +1,7 @@
+import type { DeliveryMethod } from '@kids-store/core';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { WAREHOUSE_ID } from './tables';
 
 /** A quantity of one variant at one store, or at the warehouse (`WAREHOUSE_ID`). */
 export interface Shelf {
@@ -34,3 +36,42 @@ export async function setShelves(db: Db, items: readonly Shelf[], now: Date): Pr
     select * from written where qty < reserved`.execute(db);
   return rows;
 }
+
+/** The shelves that an order draws on. Only collection at a store takes that store's goods. */
+export const sourceOf = (method: DeliveryMethod, storeId: string | null): string =>
+  method === 'store' && storeId ? storeId : WAREHOUSE_ID;
+
+/** What to add to a shelf's `qty` and `reserved`; either may be negative. */
+export interface ShelfChange extends Shelf {
+  reserved: number;
+}
+
+/**
+ * The statement that applies `changes` and returns the `variant_id` of each one made. It leaves out
+ * a change that would reserve more than is available. A shelf that an upload has set below its
+ * reservations stops at 0 when the goods leave.
+ */
+export const changeShelves = (changes: readonly ShelfChange[], now: Date) => sql`
+  update stock_levels shelf
+  set qty = greatest(0, shelf.qty + locked.qty),
+    reserved = shelf.reserved + locked.reserved,
+    updated_at = ${now}
+  from (
+    select change.*
+    from (
+      select "variantId" as variant_id, "storeId" as store_id,
+        sum(qty) as qty, sum(reserved) as reserved
+      from json_to_recordset(${JSON.stringify(changes)}::json)
+        as given ("variantId" uuid, "storeId" uuid, qty integer, reserved integer)
+      group by 1, 2
+      order by 1, 2
+    ) change,
+    lateral (
+      select from stock_levels
+      where (variant_id, store_id) = (change.variant_id, change.store_id)
+        and available >= change.reserved
+      for no key update
+    ) held
+  ) locked
+  where (shelf.variant_id, shelf.store_id) = (locked.variant_id, locked.store_id)
+  returning shelf.variant_id`;

@@ -5,8 +5,8 @@ create table orders (
   id uuid primary key default gen_random_uuid(),
   number bigint not null unique default nextval('order_numbers'),
   user_id uuid not null references users,
-  idempotency_key text not null,
-  request_hash text not null,
+  idempotency_key text,
+  request_hash text,
   status text not null check (status in
     ('created', 'confirmed', 'assembling', 'shipped', 'readyForPickup', 'delivered', 'cancelled')),
   delivery_method text not null check (delivery_method in ('courier', 'store', 'pickupPoint')),
@@ -27,6 +27,11 @@ create table orders (
   unique (user_id, idempotency_key),
   check ((delivery_method = 'courier') = (store_id is null))
 );
+create index on orders (created_at, number);
+create index on orders (status, created_at, number);
+create index on orders (user_id, created_at, number);
+create index on orders (store_id, created_at, number) where store_id is not null;
+create index on orders (collect_by) where collect_by is not null;
 
 create table order_lines (
   order_id uuid not null references orders,
@@ -42,4 +47,37 @@ create table order_lines (
   qty integer not null check (qty between 1 and 99),
   primary key (order_id, variant_id)
 );
+
+-- Counting orders would read them all. A count is the sum of its rows here: a writer adds to one that
+-- nobody holds, or makes another, so checkouts never wait for each other on a counter.
+create table order_tallies (
+  id bigint primary key generated always as identity,
+  status text not null,
+  delivery_method text not null,
+  orders bigint not null
+);
+
+create function tally_order(counted orders, change integer) returns void language plpgsql as $$
+begin
+  update order_tallies set orders = orders + change
+  where id = (
+    select id from order_tallies
+    where status = counted.status and delivery_method = counted.delivery_method
+    limit 1 for no key update skip locked
+  );
+  if not found then
+    insert into order_tallies (status, delivery_method, orders)
+    values (counted.status, counted.delivery_method, change);
+  end if;
+end $$;
+
+create function tally_orders() returns trigger language plpgsql as $$
+begin
+  if tg_op <> 'INSERT' then perform tally_order(old, -1); end if;
+  if tg_op <> 'DELETE' then perform tally_order(new, 1); end if;
+  return null;
+end $$;
+
+create trigger tally after insert or delete or update of status, delivery_method on orders
+  for each row execute function tally_orders();
 `;
