@@ -21,7 +21,7 @@ export function outcomes(replies) {
 }
 
 function withOrderHelpers(shop) {
-  return {
+  const helpers = {
     ...shop,
     async shopperWith(points) {
       const shopper = await shop.shopper();
@@ -42,7 +42,21 @@ function withOrderHelpers(shop) {
     setStatus: (order, status) => shop.admin.post(`/admin/orders/${order.id}/status`, { status }),
     /** Signs in again, as the app does once the clock has outrun the session. */
     again: (shopper) => shop.shopper(shopper.name),
+    /** An order of 3 units out of 10 that spent 100 points out of 500 and will earn 50. */
+    async placed(deliveryMethod, status = 'created') {
+      const toy = await shop.variant();
+      const place =
+        deliveryMethod === 'courier' ? null : await shop.store({ kind: deliveryMethod });
+      const source = deliveryMethod === 'store' ? place.id : 'warehouse';
+      await shop.stock(toy.id, 10, source);
+      const shopper = await helpers.shopperWith(500);
+      const choices = { deliveryMethod, storeId: place?.id, bonusSpent: 100 };
+      const order = await ok(shopper.order([line(toy, 3)], choices));
+      await helpers.advance(order, status);
+      return { toy, shopper, order, shelf: () => helpers.shelf(toy, source) };
+    },
   };
+  return helpers;
 }
 
 /** One shop for the file, whose books must balance after every test. */

@@ -46,15 +46,18 @@ test.each([
   [0, 100],
   [60, 40],
   [600, 0],
-])('case 4: spending %i on goods of 2,000 at 5%% earns %i', async (bonusSpent, bonusEarned) => {
-  const toy = await shop.variant({ price: 2000 });
-  const shopper = await shop.shopperWith(1000);
-  const order = await ok(shopper.order([line(toy)], { bonusSpent }));
-  expect(order).toMatchObject({ bonusSpent, bonusEarned });
-  expect(await balanceOf(shopper)).toBe(1000 - bonusSpent);
-  await shop.advance(order, 'delivered');
-  expect(await balanceOf(shopper)).toBe(1000 - bonusSpent + bonusEarned);
-});
+])(
+  'case 4: spending %i on goods of 2,000 at 5 per cent earns %i',
+  async (bonusSpent, bonusEarned) => {
+    const toy = await shop.variant({ price: 2000 });
+    const shopper = await shop.shopperWith(1000);
+    const order = await ok(shopper.order([line(toy)], { bonusSpent }));
+    expect(order).toMatchObject({ bonusSpent, bonusEarned });
+    expect(await balanceOf(shopper)).toBe(1000 - bonusSpent);
+    await shop.advance(order, 'delivered');
+    expect(await balanceOf(shopper)).toBe(1000 - bonusSpent + bonusEarned);
+  }
+);
 
 test('case 5: goods of 1,999 take at most 599 points', async () => {
   const lines = [line(await shop.variant({ price: 1999 }))];
@@ -73,10 +76,10 @@ test('case 5: goods of 1,999 take at most 599 points', async () => {
 });
 
 test.each([
-  [3000, null, 0],
-  [2999.99, null, 299],
+  [3000, 0, 0],
+  [2999.99, 0, 299],
   [3200, 10, 299],
-])('case 6: the courier for %d at %s%% off costs %i', async (price, percent, deliveryFee) => {
+])('case 6: the courier for %d less %s per cent costs %i', async (price, percent, deliveryFee) => {
   const toy = await shop.variant({ price });
   if (percent) await sale(toy, percent);
   const order = await ok((await shop.shopper()).order([line(toy)]));
