@@ -10,5 +10,5 @@ export const tidyLine = (value: string): string => tidyText(value).replace(/\s+/
 export const nameKey = (name: string): string => tidyLine(name).toLowerCase().replaceAll('ё', 'е');
 
 /** A leading apostrophe stops a spreadsheet from running a cell. Reading takes it off again. */
-export const guardFormula = (value: string) => value.replace(/^(?='*[=+\-@\t\r＝＋－＠])/, "'");
-export const unguardFormula = (value: string) => value.replace(/^'(?='*[=+\-@\t\r＝＋－＠])/, '');
+export const guardFormula = (value: string) => value.replace(/^(?='*[=#+\-@\t\r＝＋－＠])/, "'");
+export const unguardFormula = (value: string) => value.replace(/^'(?='*[=#+\-@\t\r＝＋－＠])/, '');
