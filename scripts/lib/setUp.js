@@ -21,7 +21,8 @@ export const buildServer = () =>
     rmSync(join(ROOT, 'apps/server/dist'), { recursive: true, force: true });
     await build({
       absWorkingDir: ROOT,
-      entryPoints: ['apps/server/src/cli/main.ts'],
+      entryPoints: ['apps/server/src/cli/main.ts', 'apps/server/src/import/readerProcess.ts'],
+      entryNames: '[name]',
       outdir: 'apps/server/dist',
       bundle: true,
       splitting: true,

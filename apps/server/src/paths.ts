@@ -5,3 +5,6 @@ const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export const ASSETS_FOLDER = beside('../assets/');
 export const WEB_FOLDER = beside('../../mobile/dist/web/');
+
+/** Built beside the bundle, and run from there by the source too. */
+export const READER_SCRIPT = beside('../dist/readerProcess.js');

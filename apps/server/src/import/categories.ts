@@ -60,7 +60,8 @@ export class CategoryTree {
 
   /** The category at `path`, made if it is new. With no section, an existing root's is taken. */
   idAt(path: string[], wanted: Section | undefined): string {
-    const isRootOf = (section: Section) => this.children.has(`${section}/${nameKey(path[0] ?? '')}`);
+    const isRootOf = (section: Section) =>
+      this.children.has(`${section}/${nameKey(path[0] ?? '')}`);
     const section = wanted ?? (isRootOf('pets') && !isRootOf('children') ? 'pets' : 'children');
     let id: string = section;
     for (const name of path) {

@@ -42,7 +42,9 @@ export async function entriesOf({ items, errors }: FileContents, stored: Stored)
       ...(variant.price ? [] : ['a price']),
     ];
     if (missing.length > 0) {
-      throw new RowError(`sku: ${quoted(sku)} is new to the shop, so it needs ${missing.join(' and ')}`);
+      throw new RowError(
+        `sku: ${quoted(sku)} is new to the shop, so it needs ${missing.join(' and ')}`
+      );
     }
   }
 

@@ -1,6 +1,7 @@
 import type { BasisPoints } from '@kids-store/core';
 import type { FileNote, ImportOptions, ImportReport } from '@kids-store/core/back-office/import';
 import { randomUUID } from 'node:crypto';
+import type { Shelf } from '../stock/shelves';
 import { MAX_LEVELS } from './categories';
 import type { Entry } from './entries';
 import type { Item, ProductFields } from './items';
@@ -12,7 +13,7 @@ import { tidyLine, tidyText } from './words';
 export interface Plan {
   products: ProductRow[];
   variants: VariantRow[];
-  shelves: { variantId: string; storeId: string; qty: number }[];
+  shelves: Shelf[];
   counts: ImportReport['variants'];
 }
 
@@ -23,7 +24,15 @@ interface Context {
   warnings: FileNote[];
 }
 
-const BLANK_PRODUCT = { groupKey: null, brand: null, title: '', description: '', gender: 'none', ageMinMonths: null, ageMaxMonths: null } as const;
+const BLANK_PRODUCT = {
+  groupKey: null,
+  brand: null,
+  title: '',
+  description: '',
+  gender: 'none',
+  ageMinMonths: null,
+  ageMaxMonths: null,
+} as const;
 
 /** `row` with the fields that are given, or `row` itself when they change nothing. */
 function edited<Row extends object>(row: Row, fields: Partial<Row>): Row {
@@ -31,7 +40,9 @@ function edited<Row extends object>(row: Row, fields: Partial<Row>): Row {
     const now: unknown = row[field as keyof Row];
     if (value === undefined || value === now) return false;
     // Reading tidies white space, which alone is no change.
-    return typeof now !== 'string' || value !== (field === 'description' ? tidyText : tidyLine)(now);
+    return (
+      typeof now !== 'string' || value !== (field === 'description' ? tidyText : tidyLine)(now)
+    );
   });
   return changes.length > 0 ? { ...row, ...Object.fromEntries(changes) } : row;
 }
@@ -60,7 +71,10 @@ function productFieldsOf(items: Item[]): ProductFields {
 
 /** The entries of each product. A group takes over the product of a member that had no group. */
 async function productsOf(entries: Entry[], stored: Stored) {
-  const products = new Map<string | Entry, { members: Entry[]; before?: ProductRow; group?: string }>();
+  const products = new Map<
+    string | Entry,
+    { members: Entry[]; before?: ProductRow; group?: string }
+  >();
   const named = new Set(entries.map(({ item }) => item.group));
   const groups = new Map(stored.groups);
   const taken = new Set<string>();
@@ -98,7 +112,10 @@ async function productsOf(entries: Entry[], stored: Stored) {
 
 function categoryChooser(entries: Entry[], { stored: { categories }, options, warnings }: Context) {
   const russian = entries.some(({ item }) => /[а-я]/i.test(item.product.title ?? ''));
-  const usualPath = categories.pathNamed(options.category ?? (russian ? 'Разное' : 'Other'), options.section);
+  const usualPath = categories.pathNamed(
+    options.category ?? (russian ? 'Разное' : 'Other'),
+    options.section
+  );
   const cut = new Set<string>();
 
   return (items: Item[], currentId: string | undefined): string => {
@@ -113,22 +130,42 @@ function categoryChooser(entries: Entry[], { stored: { categories }, options, wa
       const message = `category: ${whole} is deeper than ${MAX_LEVELS} levels, so its goods go to ${path.at(-1)}`;
       warnings.push({ row: placed.row, message });
     }
-    return currentId && categories.isAt(currentId, path, section) ? currentId : categories.idAt(path, section);
+    return currentId && categories.isAt(currentId, path, section)
+      ? currentId
+      : categories.idAt(path, section);
   };
 }
 
 export async function planOf(entries: Entry[], context: Context): Promise<Plan> {
   const { stored, defaultBonusRate } = context;
-  const plan: Plan = { products: [], variants: [], shelves: [], counts: { created: 0, updated: 0, unchanged: 0 } };
+  const plan: Plan = {
+    products: [],
+    variants: [],
+    shelves: [],
+    counts: { created: 0, updated: 0, unchanged: 0 },
+  };
   const categoryIdOf = categoryChooser(entries, context);
 
   function planVariant({ item, stock }: Entry, productId: string, productChanged: boolean) {
     const before = stored.variantsBySku.get(item.sku);
     const variant = edited(
-      before ?? { id: randomUUID(), productId, sku: item.sku, size: null, price: 0, oldPrice: null, bonusRate: defaultBonusRate, active: true },
+      before ?? {
+        id: randomUUID(),
+        productId,
+        sku: item.sku,
+        size: null,
+        price: 0,
+        oldPrice: null,
+        bonusRate: defaultBonusRate,
+        active: true,
+      },
       { ...item.variant, productId }
     );
-    const shelves = Array.from(stock, ([storeId, { qty }]) => ({ variantId: variant.id, storeId, qty })).filter(
+    const shelves = Array.from(stock, ([storeId, { qty }]) => ({
+      variantId: variant.id,
+      storeId,
+      qty,
+    })).filter(
       ({ storeId, qty }) => (stored.shelves.get(shelfKey(variant.id, storeId)) ?? 0) !== qty
     );
     if (variant !== before) plan.variants.push(variant);

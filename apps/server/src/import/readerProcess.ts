@@ -7,9 +7,7 @@ export interface ReaderRequest {
 }
 
 export type ReaderMessage =
-  | { items: Item[] }
-  | { notes: FileNotes }
-  | { fault: { message: string; row: number } };
+  { items: Item[] } | { notes: FileNotes } | { fault: { message: string; row: number } };
 
 const ITEMS_A_MESSAGE = 1000;
 

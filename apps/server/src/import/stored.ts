@@ -4,8 +4,27 @@ import { CategoryTree } from './categories';
 import type { Item } from './items';
 import { batchesOf } from './turns';
 
-export const VARIANT_COLUMNS = ['id', 'productId', 'sku', 'size', 'price', 'oldPrice', 'bonusRate', 'active'] as const;
-export const PRODUCT_COLUMNS = ['id', 'categoryId', 'groupKey', 'title', 'brand', 'description', 'gender', 'ageMinMonths', 'ageMaxMonths'] as const;
+export const VARIANT_COLUMNS = [
+  'id',
+  'productId',
+  'sku',
+  'size',
+  'price',
+  'oldPrice',
+  'bonusRate',
+  'active',
+] as const;
+export const PRODUCT_COLUMNS = [
+  'id',
+  'categoryId',
+  'groupKey',
+  'title',
+  'brand',
+  'description',
+  'gender',
+  'ageMinMonths',
+  'ageMaxMonths',
+] as const;
 
 export type VariantRow = Pick<Selectable<Tables['variants']>, (typeof VARIANT_COLUMNS)[number]>;
 export type ProductRow = Pick<Selectable<Tables['products']>, (typeof PRODUCT_COLUMNS)[number]>;

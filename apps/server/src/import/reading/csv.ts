@@ -35,7 +35,9 @@ function wholeTable(text: string, separator: string): Table {
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const row = Number(error.records) + 1;
-    throw error.code === 'CSV_QUOTE_NOT_CLOSED' ? openQuote(row) : new FileError(error.message, row);
+    throw error.code === 'CSV_QUOTE_NOT_CLOSED'
+      ? openQuote(row)
+      : new FileError(error.message, row);
   }
 }
 

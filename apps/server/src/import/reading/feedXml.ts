@@ -35,7 +35,9 @@ export function parseFeed(text: string): { categories: FeedElement[]; offers: Fe
   parser.onopentag = (tag) => {
     const name = tag.name.toLowerCase();
     if (open.length === 0 && name !== 'yml_catalog') {
-      throw fault(`This XML is not a Yandex Market feed: its root is ${quoted(tag.name)}, not yml_catalog`);
+      throw fault(
+        `This XML is not a Yandex Market feed: its root is ${quoted(tag.name)}, not yml_catalog`
+      );
     }
     if (open.length >= LIMITS.xmlDepth) {
       throw fault(`Elements are nested more than ${LIMITS.xmlDepth} deep`);

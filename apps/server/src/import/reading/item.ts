@@ -1,4 +1,5 @@
 import { price, SECTIONS, toBasisPoints, toKopecks, type Kopecks } from '@kids-store/core';
+import { MAX_SHELF_QTY } from '@kids-store/core/back-office/stock';
 import * as z from 'zod';
 import { quoted, RowError, type Item, type ProductFields, type VariantFields } from '../items';
 import { nameKey, tidyLine, tidyText } from '../words';
@@ -18,7 +19,7 @@ const FIELDS = {
   category: z.string().max(100),
   group: z.string().max(100),
   bonusRate: z.number().max(0.1),
-  qty: z.int().max(1e9),
+  qty: z.int('Must be a whole number').max(MAX_SHELF_QTY),
 };
 
 function checked<T>(field: string, schema: z.ZodType<T>, value: unknown): T {
@@ -92,7 +93,9 @@ function productOf({ title, brand, description, gender, age }: Cells, warn: Warn
 function skuOf(cell = ''): string {
   if (!cell) throw new RowError('sku: it is missing');
   if (/^\d([.,]\d+)?e\+\d+$/i.test(cell)) {
-    throw new RowError(`sku: a spreadsheet has rounded it to ${quoted(cell)}. Format the column as text`);
+    throw new RowError(
+      `sku: a spreadsheet has rounded it to ${quoted(cell)}. Format the column as text`
+    );
   }
   return valid('sku', cell);
 }
@@ -101,7 +104,8 @@ function skuOf(cell = ''): string {
 export function itemOf({ row, cells: raw, path }: RawRow, warn: Warn): Item {
   const cells: Cells = {};
   for (const [field, cell] of Object.entries(raw) as [keyof Cells, string | undefined][]) {
-    if (cell !== undefined) cells[field] = field === 'description' ? tidyText(cell) : tidyLine(cell);
+    if (cell !== undefined)
+      cells[field] = field === 'description' ? tidyText(cell) : tidyLine(cell);
   }
   const { group, section, qty, store = '' } = cells;
   return {

@@ -15,7 +15,9 @@ export function readNumber(field: string, cell: string): number {
   const text = cell.normalize('NFKC').replace(UNIT, '');
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
     const [whole, fraction] = [text.replace(/[.,]/, ''), Number(text.replace(',', '.'))];
-    throw new RowError(`${field}: ${quoted(cell)} may mean ${whole} or ${fraction}. Write it as one of those`);
+    throw new RowError(
+      `${field}: ${quoted(cell)} may mean ${whole} or ${fraction}. Write it as one of those`
+    );
   }
   const thousands = FORMS.find(([form]) => form.test(text))?.[1];
   if (!thousands) throw new RowError(`${field}: ${quoted(cell)} is not a number of 0 or more`);

@@ -10,7 +10,11 @@ import { readYml } from './yml';
 const ZIP = '504b0304';
 const OLD_OFFICE = 'd0cf11e0';
 
-function readRows(bytes: Buffer, choices: string[], notes: FileNotes): RawRow[] | Promise<RawRow[]> {
+function readRows(
+  bytes: Buffer,
+  choices: string[],
+  notes: FileNotes
+): RawRow[] | Promise<RawRow[]> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === ZIP) return readXlsx(bytes, choices, notes);
   if (signature === OLD_OFFICE) {

@@ -45,7 +45,9 @@ export function rowsOf(table: Table, { index, columns }: Header, notes: FileNote
     if (i <= index || !cells.some((cell) => cell.trim())) continue;
     tryRow(notes.errors, i + 1, () => {
       if (cells.slice(headers.length).some((cell) => cell.trim())) {
-        throw new RowError('More cells than the header has. Put quotes round a value that holds the separator');
+        throw new RowError(
+          'More cells than the header has. Put quotes round a value that holds the separator'
+        );
       }
       const read = (at: number) => valueOf(cells[at] ?? '', headers[at]?.trim() ?? '');
       const raw: RawRow = { row: i + 1, cells: {}, path: columns.path.map(read) };

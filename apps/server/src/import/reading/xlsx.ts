@@ -75,7 +75,11 @@ function tableOf(sheet: WorkSheet): Table {
 const filled = (row: string[], width: number) =>
   row.length === 0 ? row : Array.from({ length: width }, (_, at) => row[at] ?? '');
 
-export async function readXlsx(bytes: Buffer, choices: string[], notes: FileNotes): Promise<RawRow[]> {
+export async function readXlsx(
+  bytes: Buffer,
+  choices: string[],
+  notes: FileNotes
+): Promise<RawRow[]> {
   const book = await openWorkbook(bytes);
   const [first, ...others] = book.SheetNames.flatMap((name, i) => {
     if (book.Workbook?.Sheets?.[i]?.Hidden) return [];
@@ -88,7 +92,9 @@ export async function readXlsx(bytes: Buffer, choices: string[], notes: FileNote
   if (!first) throw noHeader(choices);
   if (others.length > 0) {
     const names = [first, ...others].map(({ name }) => quoted(name)).join(', ');
-    throw new FileError(`The sheets ${names} each hold goods. Hide all but one, and load them in turn`);
+    throw new FileError(
+      `The sheets ${names} each hold goods. Hide all but one, and load them in turn`
+    );
   }
   return rowsOf(first.table, first.header, notes);
 }

@@ -38,7 +38,7 @@ const paramsOf = (offer: FeedElement) =>
 
 function pathOf(categoryId: string | undefined, categories: Map<string, FeedElement>): string[] {
   const path: string[] = [];
-  for (let id = categoryId; id && (id !== '0' || categories.has(id)); ) {
+  for (let id = categoryId; id && (id !== '0' || categories.has(id));) {
     const category = categories.get(id);
     if (!category) throw new RowError(`Category ${quoted(id)} is not among the feed's categories`);
     if (path.unshift(category.text) > LIMITS.xmlDepth) {
@@ -90,7 +90,9 @@ function labelsOf(group: FeedElement[]): string[] {
   return all.map((params) =>
     params
       .filter(({ name }) => differing.has(name))
-      .map(({ value, unit }) => `${value.replace(/^(\d+\.\d*?[1-9]|\d+(?=\.))\.?0+$/, '$1')} ${unit}`.trim())
+      .map(({ value, unit }) =>
+        `${value.replace(/^(\d+\.\d*?[1-9]|\d+(?=\.))\.?0+$/, '$1')} ${unit}`.trim()
+      )
       .join(', ')
   );
 }
