@@ -11,8 +11,7 @@ interface Props extends PressableProps {
   on?: boolean;
   /** How many products it leads to. */
   count?: string;
-  /** A blush chip for a step or a shortcut; a grey one for a choice with nothing behind it. */
-  kind?: 'outline' | 'soft' | 'spent';
+  kind?: keyof typeof KINDS;
   icon?: LucideIcon;
   endIcon?: LucideIcon;
 }
@@ -20,6 +19,9 @@ interface Props extends PressableProps {
 const KINDS = {
   outline: { box: 'border-accent', tone: 'accent' },
   soft: { box: 'border-blush bg-blush', tone: 'accent' },
+  navy: { box: 'border-navy bg-navy', tone: 'white' },
+  grey: { box: 'border-page bg-page', tone: 'ink' },
+  /** A choice with nothing behind it. */
   spent: { box: 'border-line', tone: 'muted' },
   on: { box: 'border-brand bg-brand', tone: 'white' },
 } as const;
@@ -39,7 +41,11 @@ export function Chip({ label, on, count, kind = 'outline', icon, endIcon, ...res
         <Text size="small" weight="semibold" tone={tone} className="shrink">
           {label}
         </Text>
-        {count !== undefined && <Text size="caption" tone={on ? 'white' : 'muted'}>{count}</Text>}
+        {count !== undefined && (
+          <Text size="caption" tone={on ? 'white' : 'muted'}>
+            {count}
+          </Text>
+        )}
         {endIcon && <Icon icon={endIcon} colour={tone} size={16} />}
       </View>
     </Touchable>

@@ -1,4 +1,4 @@
-import type { Category } from '@kids-store/core';
+import { SECTIONS, type Category, type Section } from '@kids-store/core';
 import { useQuery } from '@tanstack/react-query';
 import { categoriesQuery } from '~/api/catalogue';
 
@@ -12,7 +12,15 @@ export function treeOf({ items }: { items: Category[] }) {
   /** The children that have products; with no id, the roots. */
   const childrenOf = (id: string | null = null) =>
     items.filter((category) => category.parentId === id && category.productCount > 0);
-  return { get, isUnder, childrenOf };
+  /** A section's first real choice: its roots, or the children of its only root. */
+  const topsOf = (section: Section) => {
+    const roots = childrenOf().filter((root) => root.section === section);
+    const [only] = roots;
+    if (!only || roots.length > 1) return roots;
+    const children = childrenOf(only.id);
+    return children.length > 1 ? children : roots;
+  };
+  return { get, isUnder, childrenOf, topsOf, tops: () => SECTIONS.flatMap(topsOf) };
 }
 
 export type CategoryTree = ReturnType<typeof treeOf>;

@@ -1,4 +1,5 @@
 import type { ListQuery } from '~/api/catalogue';
+import { CategoryScreen } from '~/screens/catalogue/CategoryScreen';
 import { ProductListScreen } from '~/screens/productList/ProductListScreen';
 import { SearchScreen } from '~/screens/search/SearchScreen';
 import { ProductScreen } from '~/screens/product/ProductScreen';
@@ -9,7 +10,8 @@ import type { ScreenTable } from './types';
 
 export type CatalogueParams = {
   ProductList: ListQuery | undefined;
-  Search: undefined;
+  Category: { id: string };
+  Search: { q: string } | undefined;
   Product: { id: string };
   Promotions: undefined;
   Promotion: { id: string };
@@ -18,6 +20,7 @@ export type CatalogueParams = {
 
 export const catalogueScreens: ScreenTable<CatalogueParams> = {
   ProductList: { component: ProductListScreen, link: 'products' },
+  Category: { component: CategoryScreen, link: 'catalogue/:id' },
   Search: { component: SearchScreen, link: 'search' },
   Product: { component: ProductScreen, link: 'product/:id' },
   Promotions: { component: PromotionsScreen, link: 'promotions' },

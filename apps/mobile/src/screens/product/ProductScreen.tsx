@@ -68,7 +68,11 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
                 </View>
               )}
             </View>
-            {product ? <Details product={product} variant={variant} onChoose={choose} /> : <Bones />}
+            {product ? (
+              <Details product={product} variant={variant} onChoose={choose} />
+            ) : (
+              <Bones />
+            )}
             {product && <About product={product} variant={variant} />}
           </View>
           {categoryId && (
