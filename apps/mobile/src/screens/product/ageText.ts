@@ -6,8 +6,9 @@ export function ageText(t: TFunction, min: number | null, max: number | null): s
     inYears
       ? ({ unit: 'years', count: Math.floor(months / 12) } as const)
       : ({ unit: 'months', count: months } as const);
-  const from = min ? spoken(min, min % 12 === 0 || min >= 36) : null;
-  const to = max === null ? null : spoken(max, max >= 24 || (max === 23 && min === 12));
+  const baby = max !== null && max < 24;
+  const from = min ? spoken(min, !baby && (min % 12 === 0 || min >= 36)) : null;
+  const to = max === null ? null : spoken(max, !baby);
 
   if (!to) {
     if (from) return t(`catalogue.age.from.${from.unit}`, { count: from.count });

@@ -14,7 +14,10 @@ export function useProductList(screenKey: string, params: object = {}) {
   useEffect(() => () => dropListFilters(key), [key]);
 
   const myStoreIds = useUser()?.favouriteStoreIds ?? [];
-  const filters = { ...chosen, myStores: (chosen.myStores && myStoreIds.length > 0) || undefined };
+  const filters: Filters = {
+    ...chosen,
+    myStores: (chosen.myStores && myStoreIds.length > 0) || undefined,
+  };
   const queryWith = (others: Filters) => queryOf(scope, others, myStoreIds);
   const query = queryWith(filters);
   return {
