@@ -50,6 +50,7 @@ test.each([
     ),
   ],
   ['letters decomposed', csv(TEXT.normalize('NFD'))],
+  ['a row of totals', csv(TEXT, 'Итого:,,,3')],
   ['old Mac line ends', csv(LINES.join('\r'))],
   [
     'spaces after separators',

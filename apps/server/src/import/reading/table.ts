@@ -16,6 +16,10 @@ export interface Header {
 const NO_VALUE = /^#(N\/A|Н\/Д|[A-ZА-Я/0]+[!?]|#+)$/;
 export const DATE_MARK = '#DATE ';
 
+const TOTALS = /^(итого|всего|total):?$/i;
+
+const firstValue = (cells: string[]) => cells.find((cell) => cell.trim())?.trim();
+
 export function findHeader(table: Table, choices: string[]): Header | undefined {
   for (const [index, cells] of table.slice(0, LIMITS.headerRow).entries()) {
     const columns = columnsOf(cells, choices);
@@ -41,8 +45,14 @@ export function rowsOf(table: Table, { index, columns }: Header, notes: FileNote
   const headers = table[index] ?? [];
   noteOtherColumns(headers, index + 1, columns, notes);
   const rows: RawRow[] = [];
+  const last = table.findLastIndex(firstValue);
   for (const [i, cells] of table.entries()) {
-    if (i <= index || !cells.some((cell) => cell.trim())) continue;
+    const first = firstValue(cells);
+    if (i <= index || !first) continue;
+    if (i === last && TOTALS.test(first)) {
+      notes.warnings.push({ row: i + 1, message: 'The row of totals was left out' });
+      break;
+    }
     tryRow(notes.errors, i + 1, () => {
       if (cells.slice(headers.length).some((cell) => cell.trim())) {
         throw new RowError(
