@@ -58,7 +58,8 @@ async function applyMove(tx: Tx, orders: StoredOrder[], to: OrderStatus, now: Da
     if (to === 'cancelled') await postOrderPoints(tx, order, 'refund', now);
   }
   const changes = orders.flatMap((order) => shelfChanges(order, to));
-  if (changes.length > 0) await changeShelves(changes, now).execute(tx);
+  if (changes.length > 0)
+    await tx.selectNoFrom(changeShelves(changes, now).as('refused')).execute();
 }
 
 /** Who is moving an order: its owner, if not the shop, and the moves that they may make. */

@@ -67,7 +67,7 @@ async function record(
     reserved: qty,
   }));
   const variantIds = lines.map((line) => line.variantId);
-  const { rows } = await sql<{ number: number; reserved: string[] | null }>`
+  const { rows } = await sql<{ number: number; taken: string[] }>`
     with placed as (
       insert into orders (
         id, user_id, idempotency_key, request_hash, status, delivery_method, store_id, address,
@@ -95,13 +95,13 @@ async function record(
     ), unlisted as (
       delete from cart_lines
       where user_id = ${order.userId} and variant_id = any((select ${variantIds}::uuid[])::uuid[])
-    ), reserved as (${changeShelves(changes, order.createdAt)})
-    select number, (select json_agg(variant_id) from reserved) as reserved from placed`.execute(tx);
+    )
+    select number, ${changeShelves(changes, order.createdAt)} as taken from placed`.execute(tx);
 
   // Another order may have taken the goods since they were read.
   const [row] = rows;
-  const taken = variantIds.filter((id) => !row?.reserved?.includes(id));
-  if (!row || taken.length > 0) throw stockShort(taken);
+  if (!row || row.taken.length > 0)
+    throw stockShort(variantIds.filter((id) => row?.taken.includes(id)));
   return { ...order, number: row.number };
 }
 

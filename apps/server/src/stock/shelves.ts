@@ -47,31 +47,9 @@ export interface ShelfChange extends Shelf {
 }
 
 /**
- * The statement that applies `changes` and returns the `variant_id` of each one made. It leaves out
- * a change that would reserve more than is available. A shelf that an upload has set below its
+ * The expression that applies `changes` in lock order. Its value lists the variants it left alone
+ * because less is available than was to be reserved. A shelf that an upload has set below its
  * reservations stops at 0 when the goods leave.
  */
-export const changeShelves = (changes: readonly ShelfChange[], now: Date) => sql`
-  update stock_levels shelf
-  set qty = greatest(0, shelf.qty + locked.qty),
-    reserved = shelf.reserved + locked.reserved,
-    updated_at = ${now}
-  from (
-    select change.*
-    from (
-      select "variantId" as variant_id, "storeId" as store_id,
-        sum(qty) as qty, sum(reserved) as reserved
-      from json_to_recordset(${JSON.stringify(changes)}::json)
-        as given ("variantId" uuid, "storeId" uuid, qty integer, reserved integer)
-      group by 1, 2
-      order by 1, 2
-    ) change,
-    lateral (
-      select from stock_levels
-      where (variant_id, store_id) = (change.variant_id, change.store_id)
-        and available >= change.reserved
-      for no key update
-    ) held
-  ) locked
-  where (shelf.variant_id, shelf.store_id) = (locked.variant_id, locked.store_id)
-  returning shelf.variant_id`;
+export const changeShelves = (changes: readonly ShelfChange[], now: Date) =>
+  sql<string[]>`change_shelves(${JSON.stringify(changes)}, ${now})`;

@@ -140,6 +140,6 @@ test('any run of orders, moves, cancellations and uploads keeps the books', asyn
   const runs = fc.array(actions, { minLength: 15, maxLength: 35 });
   await fc.assert(
     fc.asyncProperty(runs, (steps) => play(steps, places)),
-    { seed: 5, numRuns: 20 }
+    { seed: 5, numRuns: 20, endOnFailure: true }
   );
 }, 180_000);

@@ -23,4 +23,24 @@ create table stock_levels (
   updated_at timestamptz not null,
   primary key (variant_id, store_id)
 );
+
+-- One update at a time, since a joined update locks rows in whatever order the planner likes.
+create function change_shelves(changes json, at timestamptz) returns uuid[] language plpgsql as $$
+declare
+  change record;
+  refused uuid[] := '{}';
+begin
+  for change in
+    select * from json_to_recordset(changes)
+      as given ("variantId" uuid, "storeId" uuid, qty integer, reserved integer)
+    order by "variantId", "storeId"
+  loop
+    update stock_levels
+    set qty = greatest(0, qty + change.qty), reserved = reserved + change.reserved, updated_at = at
+    where variant_id = change."variantId" and store_id = change."storeId"
+      and available >= change.reserved;
+    if not found then refused := refused || change."variantId"; end if;
+  end loop;
+  return refused;
+end $$;
 `;
