@@ -1,18 +1,11 @@
 import { once } from 'node:events';
-import { BlockList, createServer, isIP, isIPv6 } from 'node:net';
+import { createServer, isIPv6 } from 'node:net';
 import { codeOf, CommandError } from '../errors';
 
 export interface Endpoint {
   host: string;
   port: number;
 }
-
-const loopback = new BlockList();
-loopback.addSubnet('127.0.0.0', 8);
-loopback.addAddress('::1', 'ipv6');
-
-export const isLoopback = (host: string) =>
-  isIP(host) ? loopback.check(host, isIPv6(host) ? 'ipv6' : 'ipv4') : host === 'localhost';
 
 /** Where a browser on this computer finds a server that listens on `host`. */
 export function urlOf({ host, port }: Endpoint): string {

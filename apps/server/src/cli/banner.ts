@@ -1,5 +1,6 @@
+import { isLoopback } from '../http/loopback';
 import type { Settings } from '../settings';
-import { isLoopback, urlOf, type Endpoint } from './addresses';
+import { urlOf, type Endpoint } from './addresses';
 
 interface Started extends Endpoint {
   hasApp: boolean;

@@ -74,12 +74,15 @@ export async function runShop({ data, ...endpoint }: ShopFlags, demo?: Seed): Pr
     logger: { level: settings.logLevel },
     webFolder: hasApp ? WEB_FOLDER : undefined,
   });
-  const work = () => runJobs(shop).catch((err: unknown) => app.log.error({ err }, 'job failed'));
-  await work();
+  const report = (err: unknown) => app.log.error({ err }, 'unattended work failed');
+  await runJobs(shop).catch(report);
   await app.ready();
   const { host } = endpoint;
   const bound = await app.listen({ ...endpoint }).catch((error) => cannotListen(endpoint, error));
-  const stopJobs = repeat(work, JOB_PAUSE_MS);
+  const stopJobs = repeat(async () => {
+    await runJobs(shop).catch(report);
+    await database.maintain?.().catch(report);
+  }, JOB_PAUSE_MS);
   const stopped = stopSignal();
   const port = endpoint.port || Number(new URL(bound).port);
   await writeNote(data, 'address', urlOf({ host, port }));

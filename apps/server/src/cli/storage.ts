@@ -7,5 +7,5 @@ export async function openDatabase(folder: string): Promise<Database> {
   const { DATABASE_URL } = readEnvironment(process.env);
   if (DATABASE_URL) return openPostgres(DATABASE_URL);
   const { openEmbedded } = await import('../db/embedded');
-  return openEmbedded(`${folder}/database`);
+  return openEmbedded(folder);
 }

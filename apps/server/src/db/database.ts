@@ -1,4 +1,10 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type Transaction,
+} from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from '../accounts/tables';
 import type { BonusTables } from '../bonus/tables';
@@ -19,13 +25,15 @@ export type Tx = Transaction<Tables>;
 /** PostgreSQL or the embedded database, open. */
 export interface Database {
   db: Db;
+  /** The upkeep that a PostgreSQL server does by itself. To be called every minute. */
+  maintain?(): Promise<void>;
   close(): Promise<void>;
 }
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
-export function kyselyOver(pool: pg.Pool): Db {
+export function kyselyOver(pool: PostgresPool): Db {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -1,34 +1,33 @@
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
-import { notFound } from '../errors';
+import type { FastifyInstance } from 'fastify';
 import type { Shop } from '../shop';
+import { parseBodies } from './bodies';
+import { closeGracefully } from './closing';
 import { serveDocs } from './docs';
-import { sendFailure } from './failures';
+import { addHeaders } from './headers';
+import { limitRates } from './rateLimit';
 import { allRoutes } from './routes';
 import { serverOf } from './serve';
+import { newServer, type ServerOptions } from './server';
 import { serveWebApp } from './webApp';
 
-export interface AppOptions {
-  logger?: FastifyServerOptions['logger'];
+export interface AppOptions extends Pick<ServerOptions, 'logger'> {
   /** The folder of the app's web build. */
   webFolder?: string;
 }
 
 export async function buildApp(shop: Shop, options: AppOptions = {}): Promise<FastifyInstance> {
-  const app = Fastify({ logger: options.logger });
+  const { settings } = shop;
+  const app = newServer({ logger: options.logger, trustedProxies: settings.trustedProxies });
   app.decorateRequest('caller', null);
-  app.setValidatorCompiler(validatorCompiler);
-  // Handlers are typed by the contract, and the tests check every reply against it.
-  app.setSerializerCompiler(() => JSON.stringify);
-  app.setErrorHandler(sendFailure);
-  app.setNotFoundHandler(() => {
-    throw notFound('route');
-  });
+  closeGracefully(app);
+  parseBodies(app);
+  await addHeaders(app, settings);
+  await limitRates(app, settings);
 
-  await serveDocs(app);
+  serveDocs(app);
   for (const routes of allRoutes) {
     await app.register(async (scope) => routes(serverOf(scope, shop), shop, scope));
   }
-  if (options.webFolder) await serveWebApp(app, options.webFolder);
+  await serveWebApp(app, options.webFolder);
   return app;
 }

@@ -1,18 +1,22 @@
-import swagger from '@fastify/swagger';
-import swaggerUi from '@fastify/swagger-ui';
-import type { FastifyInstance } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { FastifyInstance, RouteOptions } from 'fastify';
+import { PAGE_HEADERS } from './headers';
 
-const bearer = { type: 'http', scheme: 'bearer' } as const;
+/** Serves `/docs` for the routes added after this. Nothing of it is loaded until someone asks. */
+export function serveDocs(app: FastifyInstance): void {
+  const routes: RouteOptions[] = [];
+  let docs: Promise<FastifyInstance> | undefined;
 
-export async function serveDocs(app: FastifyInstance): Promise<void> {
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Kids Store API', version: '1' },
-      components: { securitySchemes: { shopper: bearer, admin: bearer, till: bearer } },
-    },
-    transform: jsonSchemaTransform,
+  for (const path of ['/docs', '/docs/*']) {
+    app.get(path, async ({ url }, reply) => {
+      docs ??= import('./docsApp').then(({ buildDocs }) => buildDocs(routes));
+      const { statusCode, headers, rawPayload } = await (await docs).inject(url);
+      const { 'content-type': type, location } = headers;
+      if (location) return reply.redirect(String(location));
+      return reply.code(statusCode).headers(PAGE_HEADERS).type(String(type)).send(rawPayload);
+    });
+  }
+
+  app.addHook('onRoute', (route) => {
+    if (route.schema && route.method !== 'HEAD') routes.push({ ...route });
   });
-  await app.register(swaggerUi, { routePrefix: '/docs' });
 }

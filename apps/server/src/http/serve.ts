@@ -6,14 +6,16 @@ import {
   type RouteRequest,
 } from '@kids-store/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type { Readable } from 'node:stream';
 import * as z from 'zod';
 import type { Shop } from '../shop';
 import { identify, type Callers } from './access';
+import { JSON_TYPE } from './failures';
 
 type Call<R extends Route> = RouteRequest<R> & Callers[R['access']] & { reply: FastifyReply };
 
-/** A Buffer is sent as it is: JSON that was serialised ahead, or a file of the type set on `reply`. */
-type Answer<R extends Route> = RouteReply<R> | Buffer;
+/** A Buffer or a stream is sent as it is: JSON that was serialised ahead, or a file of the type set on `reply`. */
+type Answer<R extends Route> = RouteReply<R> | Buffer | Readable;
 
 export type Serve = <R extends Route>(
   route: R,
@@ -73,7 +75,7 @@ export function serverOf(app: FastifyInstance, shop: Shop): Serve {
         },
       }),
       handler: async ({ params, query, headers, body, caller }, reply) => {
-        reply.header('cache-control', 'no-store').type('application/json; charset=utf-8');
+        reply.header('cache-control', 'no-store').type(JSON_TYPE);
         if (route.priced) markPrices(reply);
         const call = { ...caller, params, query, headers, body, reply };
         const answer = await handler(call as Parameters<typeof handler>[0]);

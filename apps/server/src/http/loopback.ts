@@ -1,0 +1,2 @@
+export const isLoopback = (host: string): boolean =>
+  /^(localhost|::1|(::ffff:)?127(\.\d+){3})$/.test(host);
