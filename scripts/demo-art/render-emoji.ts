@@ -28,8 +28,14 @@ async function render(name: string, size: EmojiSize): Promise<void> {
   const side = PIXELS[size];
   const vector = `<svg xmlns="http://www.w3.org/2000/svg" width="${side}" height="${side}" viewBox="0 0 32 32">${icon.body}</svg>`;
   const bitmap = await sharp(Buffer.from(vector)).png().toBuffer();
-  const colour = await sharp(bitmap).flatten({ background: '#d8d0d4' }).jpeg({ quality: 78, mozjpeg: true }).toBuffer();
-  const mask = await sharp(bitmap).extractChannel('alpha').png({ colours: 16, dither: 0 }).toBuffer();
+  const colour = await sharp(bitmap)
+    .flatten({ background: '#d8d0d4' })
+    .jpeg({ quality: 78, mozjpeg: true })
+    .toBuffer();
+  const mask = await sharp(bitmap)
+    .extractChannel('alpha')
+    .png({ colours: 16, dither: 0 })
+    .toBuffer();
   const id = `${name}-${size}`;
   mkdirSync(dirname(file), { recursive: true });
   writeFileSync(
@@ -38,7 +44,8 @@ async function render(name: string, size: EmojiSize): Promise<void> {
   );
 }
 
-for (const { emoji, shape } of CATEGORIES.map(coverOf)) await render(emoji, shape ? 'small' : 'large');
+for (const { emoji, shape } of CATEGORIES.map(coverOf))
+  await render(emoji, shape ? 'small' : 'large');
 for (const leaf of LEAVES) {
   for (const emoji of Object.keys(leaf.models)) {
     await render(emoji, 'small');
