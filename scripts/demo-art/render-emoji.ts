@@ -32,10 +32,7 @@ async function render(name: string, size: EmojiSize): Promise<void> {
     .flatten({ background: '#d8d0d4' })
     .jpeg({ quality: 78, mozjpeg: true })
     .toBuffer();
-  const mask = await sharp(bitmap)
-    .extractChannel('alpha')
-    .png({ colours: 16, dither: 0 })
-    .toBuffer();
+  const mask = await sharp(bitmap).extractChannel('alpha').png({ compressionLevel: 9 }).toBuffer();
   const id = `${name}-${size}`;
   mkdirSync(dirname(file), { recursive: true });
   writeFileSync(
