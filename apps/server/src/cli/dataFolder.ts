@@ -5,8 +5,8 @@ import type { Mode } from '../settings';
 
 export const DATA_FOLDERS: Record<Mode, string> = { serve: '.data/shop', demo: '.data/demo' };
 
-/** One-line files in the data folder, by which local commands find the running shop. */
-type Note = 'admin-token' | 'address';
+/** One-line files in the data folder, by which local commands find the shop. */
+type Note = 'admin-token' | 'address' | 'moved';
 
 export const notePath = (folder: string, note: Note) => resolve(folder, note);
 

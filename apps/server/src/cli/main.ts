@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import manifest from '../../../../package.json' with { type: 'json' };
 import { CommandError, ShopError } from '../errors';
+import { addDataCommands } from './dataCommands';
 import { addImportCommands } from './importCommands';
 import { addOrderCommands } from './orderCommands';
 import { addShopCommands } from './shopCommands';
@@ -11,6 +12,7 @@ const program = new Command('kids-store')
   .version(manifest.version);
 
 addShopCommands(program);
+addDataCommands(program);
 addOrderCommands(program);
 addTillCommands(program);
 addImportCommands(program);

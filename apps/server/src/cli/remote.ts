@@ -16,6 +16,8 @@ export interface Remote {
   url: string;
   /** Sends the back-office token unless given another. A refusal is thrown as a `ShopError`. */
   call<R extends Route>(route: R, input: Input<R>, token?: string): Promise<RouteReply<R>>;
+  /** The bytes of a route that answers with a file. */
+  download(route: Route): Promise<AsyncIterable<Uint8Array>>;
 }
 
 /** Gives a command that talks to a running shop the options that `connect` reads. */
@@ -48,6 +50,9 @@ function queryText(query: object = {}): string {
   return pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : '';
 }
 
+const notAShop = (url: string, { status }: Response) =>
+  new CommandError(`${url} answered ${status}, and not as a shop does.`);
+
 async function send(
   url: string,
   route: Route,
@@ -71,12 +76,9 @@ async function send(
   }).catch(() => {
     throw new CommandError(`No shop answers at ${url}. Start it, or name another with --url.`);
   });
-  if (response.status === 204) return undefined;
-  const answer: unknown = await response.json().catch(() => undefined);
-  if (response.ok && answer !== undefined) return answer;
-  const failure = errorBody.safeParse(answer).data;
-  if (!failure)
-    throw new CommandError(`${url} answered ${response.status}, and not as a shop does.`);
+  if (response.ok) return response;
+  const failure = errorBody.safeParse(await response.json().catch(() => undefined)).data;
+  if (!failure) throw notAShop(url, response);
   const { code, message, ...details } = failure;
   throw new ShopError(response.status, code, message, details);
 }
@@ -95,14 +97,21 @@ export async function connect(flags: RemoteFlags): Promise<Remote> {
     process.env.ADMIN_TOKEN ||
     (found.folder && (await readNote(found.folder, 'admin-token')));
 
+  const request = (route: Route, input: object, token?: string) => {
+    const bearer = token ?? (route.access === 'admin' ? adminToken : undefined);
+    if (route.access === 'admin' && !bearer) {
+      throw new CommandError('The back-office token is needed: set ADMIN_TOKEN, or give --data.');
+    }
+    return send(url, route, input, bearer);
+  };
+
   return {
     url,
+    download: async (route) => (await request(route, {})).body ?? new Blob([]).stream(),
     async call<R extends Route>(route: R, input: Input<R>, token?: string) {
-      const bearer = token ?? (route.access === 'admin' ? adminToken : undefined);
-      if (route.access === 'admin' && !bearer) {
-        throw new CommandError('The back-office token is needed: set ADMIN_TOKEN, or give --data.');
-      }
-      return (await send(url, route, input as object, bearer)) as RouteReply<R>;
+      const response = await request(route, input, token);
+      const answer = response.status === 204 ? undefined : response.json();
+      return answer?.catch(() => Promise.reject(notAShop(url, response))) as RouteReply<R>;
     },
   };
 }

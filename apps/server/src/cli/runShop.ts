@@ -3,7 +3,6 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { openCatalogue } from '../catalogue/catalogue';
 import type { Db } from '../db/database';
-import { migrate } from '../db/migrate';
 import type { SeedOptions } from '../demo/seed';
 import { CommandError } from '../errors';
 import { buildApp } from '../http/app';
@@ -16,7 +15,7 @@ import { generatedAdminToken } from './adminToken';
 import { bannerOf } from './banner';
 import { notePath, writeNote } from './dataFolder';
 import { progressLine } from './progress';
-import { openDatabase } from './storage';
+import { openMigrated, postgresUrl } from './storage';
 
 const JOB_PAUSE_MS = 60_000;
 
@@ -58,13 +57,12 @@ const stopSignal = () =>
 export async function runShop({ data, ...endpoint }: ShopFlags, demo?: Seed): Promise<void> {
   const settings = readSettings(demo ? 'demo' : 'serve', process.env);
   await ensureFree({ host: endpoint.host, port: endpoint.port });
-  const database = await openDatabase(data);
+  const database = await openMigrated(data);
   const { db } = database;
-  await migrate(db);
   await claim(db, settings.mode);
   const token = settings.adminTokenHash
     ? { hash: settings.adminTokenHash, place: 'the value of ADMIN_TOKEN' }
-    : await generatedAdminToken(db, data, !process.env.DATABASE_URL);
+    : await generatedAdminToken(db, data, !postgresUrl());
   settings.adminTokenHash = token.hash;
   if (demo) await seed({ db, clock, settings }, demo);
 

@@ -1,5 +1,8 @@
 import { getHealth, getShopInfo } from '@kids-store/core';
+import { checkBooks, getBackup } from '@kids-store/core/back-office/shop';
 import { sql } from 'kysely';
+import { spooledBackup } from '../db/backup/dump';
+import { reconcile } from '../orders/reconcile';
 import type { Routes } from './serve';
 
 export const shopRoutes: Routes = (serve, { db, settings }) => {
@@ -12,4 +15,12 @@ export const shopRoutes: Routes = (serve, { db, settings }) => {
     timeZone: settings.timeZone,
     signIn: settings.mode === 'demo' ? ('standIn' as const) : ('google' as const),
   }));
+
+  serve(checkBooks, async () => ({ items: await reconcile(db) }));
+
+  serve(getBackup, async ({ reply }) => {
+    const file = await spooledBackup(db);
+    reply.type('application/gzip');
+    return file;
+  });
 };
