@@ -49,7 +49,7 @@ export interface Basket {
   /** The open place with the id asked for, of whatever kind. */
   place: Store | null;
   balance: number;
-  /** The order that the shopper has already placed under the key. */
+  /** The order that has already been placed under the key. */
   earlier: { id: string; requestHash: string } | null;
 }
 
@@ -99,7 +99,7 @@ export async function readBasket(
       (select ${storeJson} from stores where id = ${request.storeId ?? null} and active) as place,
       (
         select json_build_object('id', id, 'requestHash', request_hash) from orders
-        where user_id = ${userId ?? null} and idempotency_key = ${key ?? null}
+        where idempotency_key = ${key ?? null}
       ) as earlier,
       (
         select json_agg((

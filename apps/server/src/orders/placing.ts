@@ -120,9 +120,10 @@ const snapshotOf = (line: BasketLine) => ({
 export function placeOrderFor(
   { db, clock, settings }: Shop,
   userId: string,
-  key: string,
+  sentKey: string,
   sent: OrderRequest
 ): Promise<Order> {
+  const key = `${userId}:${sentKey}`;
   const request = normalised(sent);
   const requestHash = hashOf(request);
   return db.transaction().execute(async (tx) => {

@@ -15,7 +15,7 @@ export interface OrderTables {
     id: Generated<string>;
     number: Generated<number>;
     userId: string;
-    /** Erased with the phone and address, as is the hash. */
+    /** The shopper's id and their key. Erased with the phone and address, as is the hash. */
     idempotencyKey: string | null;
     requestHash: string | null;
     status: OrderStatus;

@@ -5,7 +5,7 @@ create table orders (
   id uuid primary key default gen_random_uuid(),
   number bigint not null unique default nextval('order_numbers'),
   user_id uuid not null references users,
-  idempotency_key text,
+  idempotency_key text unique,
   request_hash text,
   status text not null check (status in
     ('created', 'confirmed', 'assembling', 'shipped', 'readyForPickup', 'delivered', 'cancelled')),
@@ -24,7 +24,6 @@ create table orders (
   collect_by timestamptz,
   status_history jsonb not null,
   created_at timestamptz not null,
-  unique (user_id, idempotency_key),
   check ((delivery_method = 'courier') = (store_id is null))
 );
 create index on orders (created_at, number);
