@@ -1,3 +1,4 @@
 import type { Routes } from '../http/serve';
+import { backOfficeRoutes } from './backOffice/routes';
 
-export const catalogueRoutes: Routes[] = [];
+export const catalogueRoutes: Routes[] = [backOfficeRoutes];

@@ -153,3 +153,12 @@ export const suggestSearches = defineRoute({
   query: z.object({ q: text(200, 0) }),
   reply: listOf(suggestion),
 });
+
+export const getImage = defineRoute({
+  ...open,
+  path: '/media/:key',
+  summary: 'A picture as WebP, no wider than `w`',
+  params: z.object({ key: text(200) }),
+  query: z.object({ w: queryNumber(z.literal(MEDIA_WIDTHS)).optional() }),
+  reply: z.string().meta({ format: 'binary', contentMediaType: 'image/webp' }),
+});

@@ -29,6 +29,7 @@ create table products (
   created_at timestamptz not null
 );
 create index on products (category_id);
+create index on products (created_at, id);
 
 create table variants (
   id uuid primary key default gen_random_uuid(),
