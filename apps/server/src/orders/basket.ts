@@ -36,7 +36,7 @@ interface VariantFacts {
   promotions: AppliedPromotion[] | null;
 }
 
-export interface BasketLine extends Omit<VariantFacts, 'available' | 'promotions'>, PricedLine {
+export interface BasketLine extends VariantFacts, PricedLine {
   promotion: (Omit<AppliedPromotion, 'endsAt'> & { endsAt: Date }) | null;
   maxQty: number;
 }
@@ -48,7 +48,8 @@ export interface Basket {
   shortLineIds: string[];
   /** The open place with the id asked for, of whatever kind. */
   place: Store | null;
-  balance: number;
+  /** The shopper's bonus card, unless it is closed. */
+  card: { balance: number } | null;
   /** The order that has already been placed under the key. */
   earlier: { id: string; requestHash: string } | null;
 }
@@ -71,16 +72,16 @@ function availability({ deliveryMethod, storeId = null }: BasketRequest) {
     limit 1`;
 }
 
-function lineOf({ available, promotions, ...facts }: VariantFacts, qty: number): BasketLine {
-  const running = (promotions ?? []).map((one) => ({ ...one, endsAt: new Date(one.endsAt) }));
+function lineOf(facts: VariantFacts, qty: number): BasketLine {
+  const running = (facts.promotions ?? []).map((one) => ({ ...one, endsAt: new Date(one.endsAt) }));
   const promotion = bestPromotion(running);
-  return {
-    ...facts,
+  // Spreading `facts` into a new object takes several times as long.
+  return Object.assign(facts, {
     qty,
     promotion,
     price: effectivePrice(facts.basePrice, promotion?.discountPercent ?? null),
-    maxQty: facts.active ? Math.min(MAX_LINE_QTY, available ?? 0) : 0,
-  };
+    maxQty: facts.active ? Math.min(MAX_LINE_QTY, facts.available ?? 0) : 0,
+  });
 }
 
 /** Everything that a quote or an order rests on, in one statement and so from one snapshot. */
@@ -89,13 +90,15 @@ export async function readBasket(
   request: BasketRequest,
   { userId, key, now }: { userId?: string | null; key?: string; now: Date }
 ): Promise<Basket> {
-  type Row = Pick<Basket, 'place' | 'earlier'> & {
-    balance: number | null;
+  type Row = Pick<Basket, 'card' | 'place' | 'earlier'> & {
     variants: (VariantFacts | null)[] | null;
   };
   const { rows } = await sql<Row>`
     select
-      (select balance from bonus_accounts where user_id = ${userId ?? null}) as balance,
+      (
+        select json_build_object('balance', balance) from bonus_accounts
+        where user_id = ${userId ?? null} and closed_at is null
+      ) as card,
       (select ${storeJson} from stores where id = ${request.storeId ?? null} and active) as place,
       (
         select json_build_object('id', id, 'requestHash', request_hash) from orders
@@ -138,6 +141,6 @@ export async function readBasket(
     shortLineIds,
     place: row?.place ?? null,
     earlier: row?.earlier ?? null,
-    balance: row?.balance ?? 0,
+    card: row?.card ?? null,
   };
 }

@@ -57,9 +57,11 @@ async function applyMove(tx: Tx, orders: StoredOrder[], to: OrderStatus, now: Da
     if (to === 'delivered') await postOrderPoints(tx, order, 'earn', now);
     if (to === 'cancelled') await postOrderPoints(tx, order, 'refund', now);
   }
-  const changes = orders.flatMap((order) => shelfChanges(order, to));
-  if (changes.length > 0)
-    await tx.selectNoFrom(changeShelves(changes, now).as('refused')).execute();
+  await changeShelves(
+    tx,
+    orders.flatMap((order) => shelfChanges(order, to)),
+    now
+  );
 }
 
 /** Who is moving an order: its owner, if not the shop, and the moves that they may make. */

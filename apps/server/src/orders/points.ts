@@ -6,7 +6,7 @@ import type { StoredOrder } from './reading';
 /** Writes what an order does to its shopper's points. The ledger takes each kind once an order. */
 export function postOrderPoints(
   tx: Tx,
-  order: StoredOrder,
+  order: Pick<StoredOrder, 'id' | 'userId' | 'bonusSpent' | 'bonusEarned'>,
   kind: Exclude<BonusKind, 'expire'>,
   at: Date
 ): Promise<void> {

@@ -29,7 +29,7 @@ export function chosenPlace(basket: Basket, request: BasketRequest): Store | nul
 export const basketTotals = (basket: Basket, request: QuoteRequest): Totals =>
   totalsOf(basket.lines, {
     deliveryMethod: request.deliveryMethod,
-    balance: basket.balance,
+    balance: basket.card?.balance ?? 0,
     bonusWanted: request.bonusSpent ?? 0,
   });
 
@@ -69,7 +69,7 @@ function quoteLineOf(line: BasketLine): QuoteLine {
 export const quoteOf = (basket: Basket, totals: Totals): Quote => ({
   lines: basket.lines.map(quoteLineOf),
   ...shownSums(totals),
-  bonusBalance: basket.balance,
+  bonusBalance: basket.card?.balance ?? 0,
   bonusMax: totals.bonusMax,
   shortLineIds: basket.shortLineIds,
 });

@@ -30,6 +30,17 @@ const lines = sql<OrderLine[]>`(
 export const withDetails = (query: OrderQuery) =>
   query.selectAll('orders').select([place.as('store'), lines.as('lines')]);
 
+const shownLine = (line: OrderLine): OrderLine => ({
+  variantId: line.variantId,
+  productId: line.productId,
+  section: line.section,
+  titleSnapshot: line.titleSnapshot,
+  sizeSnapshot: line.sizeSnapshot,
+  priceSnapshot: toRoubles(line.priceSnapshot),
+  imageKey: line.imageKey,
+  qty: line.qty,
+});
+
 export function shownOrder(order: StoredOrder): Order {
   const { id, userId, status, deliveryMethod, storeId, store, address, phone } = order;
   return {
@@ -48,7 +59,7 @@ export function shownOrder(order: StoredOrder): Order {
     expectedOn: order.expectedOn,
     collectBy: order.collectBy?.toISOString() ?? null,
     statusHistory: order.statusHistory,
-    lines: order.lines.map((line) => ({ ...line, priceSnapshot: toRoubles(line.priceSnapshot) })),
+    lines: order.lines.map(shownLine),
   };
 }
 

@@ -46,10 +46,14 @@ export interface ShelfChange extends Shelf {
   reserved: number;
 }
 
+/** The code of the database error for reserving more than is available. */
+export const OVERDRAWN_SHELF = 'KS001';
+
 /**
- * The expression that applies `changes` in lock order. Its value lists the variants it left alone
- * because less is available than was to be reserved. A shelf that an upload has set below its
- * reservations stops at 0 when the goods leave.
+ * Applies `changes` in lock order. A shelf that an upload has set below its reservations stops at 0
+ * when the goods leave.
  */
-export const changeShelves = (changes: readonly ShelfChange[], now: Date) =>
-  sql<string[]>`change_shelves(${JSON.stringify(changes)}, ${now})`;
+export async function changeShelves(db: Db, changes: readonly ShelfChange[], now: Date) {
+  if (changes.length > 0)
+    await sql`select change_shelves(${JSON.stringify(changes)}, ${now})`.execute(db);
+}

@@ -25,10 +25,9 @@ create table stock_levels (
 );
 
 -- One update at a time, since a joined update locks rows in whatever order the planner likes.
-create function change_shelves(changes json, at timestamptz) returns uuid[] language plpgsql as $$
+create function change_shelves(changes json, at timestamptz) returns void language plpgsql as $$
 declare
   change record;
-  refused uuid[] := '{}';
 begin
   for change in
     select * from json_to_recordset(changes)
@@ -39,8 +38,9 @@ begin
     set qty = greatest(0, qty + change.qty), reserved = reserved + change.reserved, updated_at = at
     where variant_id = change."variantId" and store_id = change."storeId"
       and available >= change.reserved;
-    if not found then refused := refused || change."variantId"; end if;
+    if not found then
+      raise 'too little of variant % is available', change."variantId" using errcode = 'KS001';
+    end if;
   end loop;
-  return refused;
 end $$;
 `;

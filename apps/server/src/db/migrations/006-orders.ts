@@ -47,6 +47,53 @@ create table order_lines (
   primary key (order_id, variant_id)
 );
 
+-- Placing in one call, so that no shelf stays locked while the server is waited for. It returns the
+-- order's number, or null if the card has closed or no longer has the points, or the key is taken.
+create function record_order(draft jsonb, reservations json) returns bigint language plpgsql as $$
+declare
+  placed orders;
+begin
+  perform from bonus_accounts
+  where user_id = (draft->>'userId')::uuid and closed_at is null
+    and greatest(balance, 0) >= (draft->>'bonusSpent')::bigint
+  for no key update;
+  if not found then return null; end if;
+
+  insert into orders (
+    id, user_id, idempotency_key, request_hash, status, delivery_method, store_id, address, phone,
+    subtotal, discount, bonus_spent, bonus_earned, delivery_fee, total, payment_on_receipt,
+    expected_on, status_history, created_at
+  )
+  select * from jsonb_to_record(draft) as given (
+    id uuid, "userId" uuid, "idempotencyKey" text, "requestHash" text, status text,
+    "deliveryMethod" text, "storeId" uuid, address jsonb, phone text, subtotal bigint,
+    discount bigint, "bonusSpent" bigint, "bonusEarned" bigint, "deliveryFee" integer, total bigint,
+    "paymentOnReceipt" text, "expectedOn" date, "statusHistory" jsonb, "createdAt" timestamptz
+  )
+  on conflict (idempotency_key) do nothing
+  returning * into placed;
+  if not found then return null; end if;
+
+  with listed as (
+    insert into order_lines (
+      order_id, variant_id, product_id, section, title_snapshot, size_snapshot, image_key,
+      price_snapshot, bonus_rate, qty, position
+    )
+    select placed.id, * from rows from (
+      jsonb_to_recordset(draft->'lines') as (
+        "variantId" uuid, "productId" uuid, section text, "titleSnapshot" text, "sizeSnapshot" text,
+        "imageKey" text, "priceSnapshot" integer, "bonusRate" integer, qty integer
+      )
+    ) with ordinality
+    returning variant_id
+  )
+  delete from cart_lines
+  where user_id = placed.user_id and variant_id = any(array(select variant_id from listed));
+
+  perform change_shelves(reservations, placed.created_at);
+  return placed.number;
+end $$;
+
 -- Counting orders would read them all. A count is the sum of its rows here: a writer adds to one that
 -- nobody holds, or makes another, so checkouts never wait for each other on a counter.
 create table order_tallies (
