@@ -78,5 +78,5 @@ async function play({ toys, sales, moments }) {
 }
 
 test('list, product, quote and order agree under overlapping promotions at any moment', async () => {
-  await fc.assert(fc.asyncProperty(shops, play), { seed: 4, numRuns: 20 });
+  await fc.assert(fc.asyncProperty(shops, play), { seed: 4, numRuns: 20, endOnFailure: true });
 }, 180_000);
