@@ -3,8 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { Db } from '../db/database';
 import { nameKey } from './words';
 
-export const MAX_LEVELS = 3;
-
 export interface CategoryRow {
   id: string;
   parentId: string | null;

@@ -1,8 +1,8 @@
 import type { BasisPoints } from '@kids-store/core';
+import { MAX_CATEGORY_LEVELS } from '@kids-store/core/back-office/catalogue';
 import type { FileNote, ImportOptions, ImportReport } from '@kids-store/core/back-office/import';
 import { randomUUID } from 'node:crypto';
 import type { Shelf } from '../stock/shelves';
-import { MAX_LEVELS } from './categories';
 import type { Entry } from './entries';
 import type { Item, ProductFields } from './items';
 import { shelfKey, type ProductRow, type Stored, type VariantRow } from './stored';
@@ -123,11 +123,11 @@ function categoryChooser(entries: Entry[], { stored: { categories }, options, wa
     const section = (placed ?? items[0])?.section ?? options.section;
     if (!placed) return currentId ?? categories.idAt(usualPath, section);
 
-    const path = placed.path.slice(0, MAX_LEVELS);
+    const path = placed.path.slice(0, MAX_CATEGORY_LEVELS);
     const whole = placed.path.join(' / ');
-    if (placed.path.length > MAX_LEVELS && !cut.has(whole)) {
+    if (placed.path.length > MAX_CATEGORY_LEVELS && !cut.has(whole)) {
       cut.add(whole);
-      const message = `category: ${whole} is deeper than ${MAX_LEVELS} levels, so its goods go to ${path.at(-1)}`;
+      const message = `category: ${whole} is deeper than ${MAX_CATEGORY_LEVELS} levels, so its goods go to ${path.at(-1)}`;
       warnings.push({ row: placed.row, message });
     }
     return currentId && categories.isAt(currentId, path, section)

@@ -19,7 +19,7 @@ export interface Ages {
   ageMaxMonths: number | null;
 }
 
-const MAX_MONTHS = 1200;
+const MAX_MONTHS = 1500;
 
 // `от 3-х лет` has a case ending between the number and its unit.
 const AMOUNT = /(\d+(?:[.,]\d+)?)(?:-?(?:х|ти|ми|го)(?!\p{L}))?[ +]*(?:([мm])|([гy]|ле))?/gu;

@@ -1,4 +1,5 @@
-import { price, SECTIONS, toBasisPoints, toKopecks, type Kopecks } from '@kids-store/core';
+import { price, SECTIONS, text, toBasisPoints, toKopecks, type Kopecks } from '@kids-store/core';
+import { addVariant, createCategory, createProduct } from '@kids-store/core/back-office/catalogue';
 import { MAX_SHELF_QTY } from '@kids-store/core/back-office/stock';
 import * as z from 'zod';
 import { quoted, RowError, type Item, type ProductFields, type VariantFields } from '../items';
@@ -10,15 +11,12 @@ import type { RawRow } from './rows';
 type Cells = RawRow['cells'];
 type Warn = (message: string) => void;
 
+// A file is held to the same bounds as the admin API.
 const FIELDS = {
-  sku: z.string().max(100),
-  title: z.string().max(300),
-  brand: z.string().max(100),
-  size: z.string().max(100),
-  description: z.string().max(20000),
-  category: z.string().max(100),
-  group: z.string().max(100),
-  bonusRate: z.number().max(0.1),
+  ...createProduct.body.shape,
+  ...addVariant.body.shape,
+  category: createCategory.body.shape.name,
+  group: text(100),
   qty: z.int('Must be a whole number').max(MAX_SHELF_QTY),
 };
 
@@ -28,10 +26,10 @@ function checked<T>(field: string, schema: z.ZodType<T>, value: unknown): T {
   throw new RowError(`${field}: ${quoted(String(value))}: ${result.error.issues[0]?.message}`);
 }
 
-const valid = <F extends 'sku' | 'title' | 'brand' | 'size' | 'description' | 'category' | 'group'>(
-  field: F,
-  value: string
-) => value && checked(field, FIELDS[field], value);
+type TextField = 'sku' | 'title' | 'brand' | 'size' | 'description' | 'category' | 'group';
+
+const valid = (field: TextField, value: string): string =>
+  value && (checked(field, FIELDS[field], value) ?? '');
 
 const kopecks = (field: string, cell: string): Kopecks =>
   toKopecks(checked(field, price, readNumber(field, cell)));
@@ -58,8 +56,10 @@ function pricesOf(cells: Cells, warn: Warn): VariantFields {
 function bonusRateOf(cell: string) {
   const percent = cell.endsWith('%');
   const rate = readNumber('bonusRate', cell.replace(/ ?%$/, '')) / (percent ? 100 : 1);
-  if (!FIELDS.bonusRate.safeParse(rate).success) {
-    throw new RowError(`bonusRate: ${quoted(cell)} must be from 0 to 0.1, or from 0% to 10%`);
+  if (!FIELDS.bonusRate.safeParse(Number(rate.toPrecision(12))).success) {
+    throw new RowError(
+      `bonusRate: ${quoted(cell)} must be from 0 to 0.1, or from 0% to 10% in steps of 0.01%`
+    );
   }
   return toBasisPoints(rate);
 }
