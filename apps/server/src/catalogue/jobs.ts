@@ -1,3 +1,4 @@
 import type { Job } from '../jobs';
+import { pruneChanges } from './sync/changeLog';
 
-export const catalogueJobs: Job[] = [];
+export const catalogueJobs: Job[] = [pruneChanges];

@@ -36,7 +36,7 @@ function measureOf(size: string): [kind: number, amount: number] {
   return unit ? [FIRST_SCALE + unit.scale, amount * unit.worth] : [PLAIN_NUMBER, amount];
 }
 
-const collator = new Intl.Collator('ru', { numeric: true });
+export const collator = new Intl.Collator('ru', { numeric: true });
 
 /** 92, 98, 104; S, M, L; 400 g, 2 kg. No size comes first. */
 export function compareSizes(a: string | null, b: string | null): number {

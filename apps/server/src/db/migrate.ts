@@ -8,6 +8,7 @@ import stock from './migrations/004-stock';
 import accounts from './migrations/005-accounts';
 import orders from './migrations/006-orders';
 import bonus from './migrations/007-bonus';
+import catalogueChanges from './migrations/008-catalogue-changes';
 
 const scripts = {
   '001-shop': shop,
@@ -17,6 +18,7 @@ const scripts = {
   '005-accounts': accounts,
   '006-orders': orders,
   '007-bonus': bonus,
+  '008-catalogue-changes': catalogueChanges,
 };
 
 const migrations = Object.fromEntries(
