@@ -76,7 +76,11 @@ test('a promotion starts and ends on the second, also when the clock goes back',
     expect((await list()).items).toMatchObject([prices]);
     expect((await list({ promotion: promotion.id })).total).toBe(running ? 1 : 0);
     expect((await ok(shop.guest.get(`/products/${id}`))).variants).toMatchObject([
-      { ...prices, bonusPoints: running ? 42 : 49, promotion: running ? { id: promotion.id } : null },
+      {
+        ...prices,
+        bonusPoints: running ? 42 : 49,
+        promotion: running ? { id: promotion.id } : null,
+      },
     ]);
   }
   expect(+shop.catalogue.nextPriceChange(shop.clock.now())).toBe(start);
@@ -139,7 +143,7 @@ test.each([
   'store=warehouse',
   'brand=%00',
   `q=${'a'.repeat(201)}`,
-])('a bad value is refused by name: %.30s', async (query) => {
+])('a bad value is refused by name: %s', async (query) => {
   const { status, body } = await shop.guest.get(`/products?${query}`);
   expect(status).toBe(400);
   expect(Object.keys(body.fields)).toEqual([query.split('=')[0]]);

@@ -98,7 +98,8 @@ function edits() {
   const edit = (apply, ...inputs) => fc.tuple(...inputs).map((values) => () => apply(...values));
   const patch = (path, id, fields) =>
     edit((one, body) => admin.patch(`/admin/${path}/${one}`, body), id, someOf(fields));
-  const update = (table, id, values) => db.updateTable(table).set(values).where('id', '=', id).execute();
+  const update = (table, id, values) =>
+    db.updateTable(table).set(values).where('id', '=', id).execute();
   const remove = (table, column, id) => db.deleteFrom(table).where(column, '=', id).execute();
   const [product, variant, promotion] = [among(productIds), among(variantIds), oneOf(promotions)];
   return fc.oneof(

@@ -5,7 +5,8 @@ const BANDS = ['0-5', '6-11', '12-35', '36-71', '72-107', '108-143', '144-'];
 export async function readTables(db) {
   const names = 'categories products variants promotions promotionVariants stores stockLevels';
   const tables = {};
-  for (const name of names.split(' ')) tables[name] = await db.selectFrom(name).selectAll().execute();
+  for (const name of names.split(' '))
+    tables[name] = await db.selectFrom(name).selectAll().execute();
   return tables;
 }
 

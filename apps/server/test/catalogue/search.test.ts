@@ -132,7 +132,10 @@ test('a new title or category name replaces the old one', async () => {
 });
 
 test('any text gets an answer whose total is the number of its items', () => {
-  const typed = fc.oneof(fc.string({ unit: 'grapheme' }), fc.stringMatching(/^[а-яa-z ,.-]{1,40}$/));
+  const typed = fc.oneof(
+    fc.string({ unit: 'grapheme' }),
+    fc.stringMatching(/^[а-яa-z ,.-]{1,40}$/)
+  );
   fc.assert(
     fc.property(typed, (q) => {
       const page = JSON.parse(shop.catalogue.page({ q, page: 1 }).toString());
