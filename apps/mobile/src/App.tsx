@@ -1,16 +1,23 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '~/api/queryClient';
+import { useAccountUpkeep } from '~/hooks/useAccountUpkeep';
 import { useCartSync } from '~/hooks/useCartSync';
 import { useLaunch } from '~/hooks/useLaunch';
+import { Crashed } from '~/layouts/Crashed';
 import { Toast } from '~/layouts/Toast';
 import { Navigation } from '~/navigation/Navigation';
+import { reportError, startCrashReports } from '~/services/crashReports';
 import { COLUMN_WIDTH } from '~/theme/sizes';
 
+startCrashReports();
+
 function Shop() {
+  useAccountUpkeep();
   useCartSync();
   return (
     <>
@@ -31,7 +38,9 @@ export function App() {
             <View
               className="w-full flex-1 overflow-hidden bg-surface"
               style={{ maxWidth: COLUMN_WIDTH }}>
-              {ready && <Shop />}
+              <ErrorBoundary FallbackComponent={Crashed} onError={reportError}>
+                {ready && <Shop />}
+              </ErrorBoundary>
             </View>
           </View>
         </QueryClientProvider>

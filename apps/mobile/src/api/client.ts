@@ -1,73 +1,55 @@
 import {
-  pathOf,
-  PRICES_VALID_HEADER,
-  refreshSession,
+  getBonusCard,
+  getCart,
+  getMe,
+  previewDeletion,
+  suggestSearches,
   type Route,
   type RouteInput,
   type RouteReply,
 } from '@kids-store/core';
-import { create, isAxiosError } from 'axios';
-import { expireSession, sessionTokens, storeSession } from '~/store/session';
-import { API_URL } from './address';
-import { ApiError, hasStatus } from './errors';
-import { expirePricesIn } from './prices';
+import { useConnection } from '~/store/connection';
+import { keepPage, keptPage } from '~/store/pageCache';
+import { useSession } from '~/store/session';
+import { sendAuthorised } from './authorised';
+import { ApiError, isOffline } from './errors';
+import { addressOf, send, type Parts } from './http';
 
-export const http = create({
-  baseURL: API_URL,
-  timeout: 15_000,
-  paramsSerializer: { indexes: null },
-});
+/** The first three have stores of their own, and an old copy of the others would mislead. */
+const NEVER_KEPT: Route[] = [getMe, getCart, getBonusCard, previewDeletion, suggestSearches];
 
-interface Parts {
-  params?: object;
-  query?: object;
-  headers?: Record<string, string>;
-  body?: unknown;
-}
+const request = <R extends Route>(route: R, parts: Parts) =>
+  route.access === 'public' ? send(route, parts) : sendAuthorised(route, parts);
 
-async function send<R extends Route>(route: R, parts: Parts, token?: string) {
+async function readThroughCache<R extends Route>(route: R, parts: Parts) {
+  const ownerNow = () => (route.access === 'public' ? null : useSession.getState().user?.id);
+  const owner = ownerNow();
+  if (owner === undefined) return request(route, parts);
+
+  const page = { owner, address: addressOf(route, parts) };
+  const kept = async () => {
+    const reply = await keptPage<RouteReply<R>>(page);
+    return owner === ownerNow() ? reply : undefined;
+  };
+  const atOnce = useConnection.getState().online ? undefined : await kept();
+  if (atOnce) return atOnce;
   try {
-    const response = await http.request<RouteReply<R>>({
-      method: route.method,
-      url: pathOf(route, parts.params),
-      params: parts.query,
-      data: parts.body ?? (route.method === 'GET' ? undefined : {}),
-      headers: { ...parts.headers, ...(token && { authorization: `Bearer ${token}` }) },
-    });
-    const pricesValidFor = response.headers[PRICES_VALID_HEADER];
-    if (pricesValidFor) expirePricesIn(Number(pricesValidFor));
-    return response.data;
+    if (owner !== ownerNow()) throw new ApiError(0);
+    const reply = await request(route, parts);
+    if (owner === ownerNow()) keepPage(page, reply, { basic: !parts.params && !parts.query });
+    return reply;
   } catch (error) {
-    if (!isAxiosError(error)) throw error;
-    throw new ApiError(error.response?.status ?? 0, error.response?.data);
+    const reply = isOffline(error) ? await kept() : undefined;
+    if (!reply) throw error;
+    // A saved page never shows without the banner.
+    useConnection.setState({ online: false });
+    return reply;
   }
 }
 
-let renewal: Promise<void> | undefined;
-
-async function renew(refreshToken: string) {
-  try {
-    await storeSession(await send(refreshSession, { body: { refreshToken } }));
-  } catch (error) {
-    if (hasStatus(error, 401)) await expireSession();
-    throw error;
-  } finally {
-    renewal = undefined;
-  }
-}
-
-/** Calls a route of the contract. On a 401 the session is renewed once for all calls in flight. */
-export async function call<R extends Route>(
-  route: R,
-  input: RouteInput<R>
-): Promise<RouteReply<R>> {
+/** Calls a route of the contract. Without a connection, a read gets the phone's last copy. */
+export function call<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteReply<R>> {
   const parts = input as Parts;
-  const tokens = route.access === 'public' ? null : sessionTokens();
-  try {
-    return await send(route, parts, tokens?.sessionToken);
-  } catch (error) {
-    if (!tokens || !hasStatus(error, 401)) throw error;
-    if (sessionTokens() === tokens) await (renewal ??= renew(tokens.refreshToken));
-    return send(route, parts, sessionTokens()?.sessionToken);
-  }
+  const kept = route.method === 'GET' && !NEVER_KEPT.includes(route);
+  return kept ? readThroughCache(route, parts) : request(route, parts);
 }

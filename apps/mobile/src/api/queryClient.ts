@@ -1,11 +1,22 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { i18n } from '~/localization/i18n';
-import { showToast } from '~/store/toast';
-import { isServerFault } from './errors';
+import { reportError } from '~/services/crashReports';
+import { onSessionEvent } from '~/store/sessionEvents';
+import { hideToast, showToast } from '~/store/toast';
+import { ApiError, isServerFault } from './errors';
 
-function offerRetry(error: unknown, retry: () => void) {
-  if (!isServerFault(error)) return;
+function handleFailure(error: unknown, retry?: () => void) {
+  if (!(error instanceof ApiError)) reportError(error);
+  if (!retry || !isServerFault(error)) return;
   showToast(i18n.t('common.failed'), { label: i18n.t('common.retry'), onPress: retry });
+}
+
+/** Polled queries whose failure has been shown, so that an outage is announced once. */
+const failingPolls = new Set<string>();
+
+function retryFailedQueries() {
+  failingPolls.clear();
+  void queryClient.refetchQueries({ type: 'active', predicate: (q) => q.state.error !== null });
 }
 
 export const queryClient: QueryClient = new QueryClient({
@@ -14,15 +25,34 @@ export const queryClient: QueryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
   queryCache: new QueryCache({
-    onError: (error) =>
-      offerRetry(error, () =>
-        queryClient.refetchQueries({ type: 'active', predicate: (q) => q.state.error !== null })
-      ),
-  }),
-  mutationCache: new MutationCache({
-    onError: (error, variables, _, mutation) => {
-      if (mutation.meta?.ownRetry) return;
-      offerRetry(error, () => mutation.execute(variables).catch(() => {}));
+    onSuccess: (_, { queryHash }) => failingPolls.delete(queryHash),
+    onError(error, { queryHash, observers }) {
+      if (failingPolls.has(queryHash)) return;
+      const polled = observers.some(({ options }) => options.refetchInterval);
+      if (polled && isServerFault(error)) failingPolls.add(queryHash);
+      handleFailure(error, retryFailedQueries);
     },
   }),
+  mutationCache: new MutationCache({
+    onError(error, variables, _, mutation) {
+      const retry = () => void mutation.execute(variables).catch(() => {});
+      handleFailure(error, mutation.meta?.ownRetry ? undefined : retry);
+    },
+  }),
+});
+
+const personal = (query: Query) => query.meta?.personal === true;
+
+onSessionEvent(({ kind }) => {
+  // A toast's action, or a queued write, would run as the next person.
+  hideToast();
+  if (kind !== 'signedIn') queryClient.getMutationCache().clear();
+  for (const query of queryClient.getQueryCache().findAll({ predicate: personal })) query.reset();
+  // By then React has switched off the queries that need a shopper.
+  setTimeout(() => {
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: (query) => personal(query) && !query.state.data },
+      { cancelRefetch: false }
+    );
+  });
 });

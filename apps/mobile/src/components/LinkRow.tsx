@@ -5,6 +5,12 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export const IconDisc = ({ icon }: { icon: LucideIcon }) => (
+  <View className="size-9 items-center justify-center rounded-full bg-blush">
+    <Icon icon={icon} colour="accent" size={18} />
+  </View>
+);
+
 interface Props {
   icon: LucideIcon;
   label: string;
@@ -16,9 +22,7 @@ interface Props {
 export function LinkRow({ icon, label, detail, onPress }: Props) {
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-3 py-2.5">
-      <View className="size-9 items-center justify-center rounded-full bg-blush">
-        <Icon icon={icon} colour="accent" size={18} />
-      </View>
+      <IconDisc icon={icon} />
       <View className="flex-1">
         <Text weight="semibold">{label}</Text>
         {detail !== undefined && (

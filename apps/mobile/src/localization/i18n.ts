@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import { en } from './en';
 import { ru } from './ru';
 
@@ -19,6 +20,10 @@ export function phoneLanguage(): Language {
 }
 
 export const i18n = createInstance();
+
+if (Platform.OS === 'web') {
+  i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
+}
 
 void i18n.use(initReactI18next).init({
   lng: phoneLanguage(),

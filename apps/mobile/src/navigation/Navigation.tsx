@@ -2,12 +2,14 @@ import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-n
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Constants from 'expo-constants';
 import { createURL } from 'expo-linking';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useSessionExpired } from '~/store/session';
 import { useColours } from '~/theme/colours';
 import { accountScreens } from './accountScreens';
 import { catalogueScreens } from './catalogueScreens';
-import { navigator } from './navigator';
+import { navigator, push, useNavigatorReady } from './navigator';
 import { orderScreens } from './orderScreens';
 import { SignedInOnly } from './SignedInOnly';
 import { TAB_LINKS, Tabs } from './Tabs';
@@ -35,13 +37,26 @@ const linking: LinkingOptions<StackParams> = {
   },
 };
 
-const documentTitle = { formatter: () => Constants.expoConfig?.name ?? '' };
+/** An expired session leads to Sign-in, unless the screen on top shows it already. */
+function useSignInOnExpiry() {
+  const expired = useSessionExpired();
+  const ready = useNavigatorReady();
+  useEffect(() => {
+    if (!expired || !ready) return;
+    const top = navigator.getCurrentRoute()?.name;
+    const personal = screens.some(([name, { signedIn }]) => name === top && signedIn);
+    if (top !== 'SignIn' && !personal) push('SignIn');
+  }, [expired, ready]);
+}
 
 const guarded = ({ children }: { children: ReactElement }) => (
   <SignedInOnly>{children}</SignedInOnly>
 );
 
 export function Navigation() {
+  const { t } = useTranslation();
+  useSignInOnExpiry();
+  useEffect(() => () => useNavigatorReady.setState(false), []);
   const { surface } = useColours();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: surface } };
   return (
@@ -49,7 +64,8 @@ export function Navigation() {
       ref={navigator}
       linking={linking}
       theme={theme}
-      documentTitle={documentTitle}>
+      onReady={() => useNavigatorReady.setState(true)}
+      documentTitle={{ formatter: () => t('common.appName') }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {screens.map(([name, { component, options, signedIn }]) => (

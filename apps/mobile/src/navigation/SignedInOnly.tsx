@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { SignInScreen } from '~/screens/signIn/SignInScreen';
-import { useUser } from '~/store/session';
+import { useSignedIn } from '~/store/session';
 
 /** Shows Sign-in in a personal screen's place until there is a shopper. */
 export function SignedInOnly({ children }: { children: ReactNode }) {
-  return useUser() ? children : <SignInScreen />;
+  return useSignedIn() ? children : <SignInScreen />;
 }

@@ -1,4 +1,4 @@
-import { SignInScreen } from '~/screens/signIn/SignInScreen';
+import { PushedSignInScreen } from '~/screens/signIn/SignInScreen';
 import { BonusHistoryScreen } from '~/screens/bonus/BonusHistoryScreen';
 import type { ScreenTable } from './types';
 
@@ -8,6 +8,6 @@ export type AccountParams = {
 };
 
 export const accountScreens: ScreenTable<AccountParams> = {
-  SignIn: { component: SignInScreen, link: 'sign-in' },
+  SignIn: { component: PushedSignInScreen, link: 'sign-in' },
   BonusHistory: { component: BonusHistoryScreen, link: 'bonus/history', signedIn: true },
 };

@@ -1,8 +1,12 @@
 import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import { create } from 'zustand';
 import type { StackParams, TabName } from './types';
 
 /** Navigation for code outside a screen, and for list rows, which it never re-renders. */
 export const navigator = createNavigationContainerRef<StackParams>();
+
+/** False until the first screen is up. */
+export const useNavigatorReady = create(() => false);
 
 export const openTab = (screen: TabName) =>
   navigator.dispatch(StackActions.popTo('Tabs', { screen }));

@@ -1,1 +1,34 @@
-export const bonus = {} as const;
+export const bonus = {
+  title: 'Bonus card',
+  code: 'QR code of your bonus card',
+  number: 'Card number {{number}}',
+  showAtTill: 'Show the code at the till',
+  worth: '1 point = 1 ₽. Pay up to {{percent}}% with points',
+  owed: 'A return took the balance below zero. New points cover it first',
+  asOf: 'Offline: balance as of {{time}}',
+  staleAsOf: 'Could not refresh: balance as of {{time}}',
+  validUntil: 'Code valid until {{time}}',
+  expired: 'This code expired on {{time}}. Go online to get a new one.',
+  refresh: 'Refresh the code',
+  guest: {
+    title: 'Every purchase earns points',
+    earn: 'Earn points in the app and in our stores',
+    spend: 'Pay up to {{percent}}% with points: 1 point is 1 ₽',
+    offline: 'The card works at the till with no internet',
+  },
+  history: {
+    title: 'Bonus history',
+    empty: 'No points yet',
+    emptyHint: 'They arrive when you receive an order or show your card at the till.',
+    order: 'Order {{number}}',
+    store: 'In a store',
+    more: 'Show more',
+    kinds: {
+      earn: 'Earned',
+      spend: 'Spent',
+      refund: 'Refund',
+      expire: 'Expired',
+      takenBack: 'Taken back on a return',
+    },
+  },
+} as const;

@@ -1,4 +1,5 @@
 export const common = {
+  appName: 'Kids Store',
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',
@@ -13,6 +14,7 @@ export const common = {
   offlineBanner: 'No connection. Showing saved pages',
   failed: 'Something went wrong',
   failedHint: 'It is on our side. Try again in a moment.',
+  crashedHint: 'Your cart is safe. Try opening the app again.',
   notFound: 'This page is gone',
   notFoundHint: 'The link may be out of date.',
   toHome: 'Go to Home',
