@@ -1,3 +1,5 @@
 import type { Job } from '../jobs';
+import { finishDeletions } from './deletion';
+import { pruneSessions } from './sessions';
 
-export const accountJobs: Job[] = [];
+export const accountJobs: Job[] = [finishDeletions, pruneSessions];

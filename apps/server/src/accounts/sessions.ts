@@ -1,20 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import type { Db } from '../db/database';
+import { lockCard } from '../bonus/ledger';
+import type { Db, Tx } from '../db/database';
 import { unauthorised } from '../errors';
 import type { Shop } from '../shop';
 import { hashToken, newToken } from '../tokens';
+import { withAccount } from './users';
 
 /*
  * A session is a chain of token pairs. Refreshing adds a pair and leaves the old one in place, since
  * the reply may be lost. The first use of a pair proves that it arrived, and removes the others.
+ * Pairs change only under the shopper's card lock, so no refresh outlives a sign-out or a deletion.
  */
 
-const SESSION_TOKEN_MS = 15 * 60_000;
-const REFRESH_TOKEN_MS = 90 * 24 * 3_600_000;
+const LIFETIME_MS = { sessionHash: 15 * 60_000, refreshHash: 90 * 24 * 3_600_000 };
+const MAX_UNUSED_PAIRS = 10;
 
-async function issuePair(db: Db, now: Date, userId: string, sessionId: string) {
+type TokenKind = keyof typeof LIFETIME_MS;
+
+const oldestLive = (kind: TokenKind, now: Date) => new Date(now.getTime() - LIFETIME_MS[kind]);
+
+const findPair = (db: Db, kind: TokenKind, token: string, now: Date) =>
+  db
+    .selectFrom('tokenPairs')
+    .select(['sessionHash', 'sessionId', 'userId', 'used'])
+    .where(kind, '=', hashToken(token))
+    .where('issuedAt', '>', oldestLive(kind, now))
+    .executeTakeFirst();
+
+async function issuePair(tx: Tx, now: Date, userId: string, sessionId: string) {
   const pair = { sessionToken: newToken(), refreshToken: newToken() };
-  await db
+  await tx
     .insertInto('tokenPairs')
     .values({
       sessionHash: hashToken(pair.sessionToken),
@@ -27,59 +42,71 @@ async function issuePair(db: Db, now: Date, userId: string, sessionId: string) {
   return pair;
 }
 
-async function usePair(
-  { db, clock }: Shop,
-  column: 'sessionHash' | 'refreshHash',
-  token: string,
-  lifetime: number
-) {
-  const pair = await db
-    .selectFrom('tokenPairs')
-    .select(['sessionHash', 'sessionId', 'userId', 'used'])
-    .where(column, '=', hashToken(token))
-    .where('issuedAt', '>', new Date(clock.now().getTime() - lifetime))
-    .executeTakeFirst();
-  if (pair && !pair.used) {
-    await db
-      .with('first', (query) =>
-        query
-          .updateTable('tokenPairs')
-          .set({ used: true })
-          .where('sessionHash', '=', pair.sessionHash)
-          .where('used', '=', false)
-          .returning('sessionId')
-      )
-      .deleteFrom('tokenPairs')
-      .where('sessionId', 'in', (query) => query.selectFrom('first').select('sessionId'))
-      .where('sessionHash', '<>', pair.sessionHash)
-      .execute();
-  }
-  return pair;
-}
+const sessionEnded = () => unauthorised('The session has ended. Sign in again');
 
-export function startSession({ db, clock }: Shop, userId: string) {
-  return issuePair(db, clock.now(), userId, randomUUID());
-}
-
-export async function shopperOf(shop: Shop, sessionToken: string): Promise<string | undefined> {
-  return (await usePair(shop, 'sessionHash', sessionToken, SESSION_TOKEN_MS))?.userId;
-}
-
-export async function renewSession(shop: Shop, refreshToken: string) {
-  const pair = await usePair(shop, 'refreshHash', refreshToken, REFRESH_TOKEN_MS);
-  if (!pair) throw unauthorised('The session has ended. Sign in again');
-  const { userId, sessionId } = pair;
-  return { userId, tokens: await issuePair(shop.db, shop.clock.now(), userId, sessionId) };
-}
-
-export async function revokeSession({ db }: Shop, refreshToken: string): Promise<void> {
-  await db
-    .deleteFrom('tokenPairs')
-    .where('sessionId', 'in', (query) =>
+async function usePair(tx: Tx, kind: TokenKind, token: string, now: Date): Promise<void> {
+  const pair = await findPair(tx, kind, token, now);
+  if (!pair) throw sessionEnded();
+  if (pair.used) return;
+  await tx
+    .with('first', (query) =>
       query
-        .selectFrom('tokenPairs')
-        .select('sessionId')
-        .where('refreshHash', '=', hashToken(refreshToken))
+        .updateTable('tokenPairs')
+        .set({ used: true })
+        .where('sessionHash', '=', pair.sessionHash)
     )
+    .deleteFrom('tokenPairs')
+    .where('sessionId', '=', pair.sessionId)
+    .where('sessionHash', '<>', pair.sessionHash)
     .execute();
+}
+
+export const startSession = ({ db, clock }: Shop, userId: string) =>
+  withAccount(db, userId, (tx) => issuePair(tx, clock.now(), userId, randomUUID()));
+
+export async function shopperOf({ db, clock }: Shop, token: string): Promise<string | undefined> {
+  const now = clock.now();
+  const pair = await findPair(db, 'sessionHash', token, now);
+  if (pair && !pair.used) {
+    await withAccount(db, pair.userId, (tx) => usePair(tx, 'sessionHash', token, now));
+  }
+  return pair?.userId;
+}
+
+export async function renewSession({ db, clock }: Shop, refreshToken: string) {
+  const now = clock.now();
+  const pair = await findPair(db, 'refreshHash', refreshToken, now);
+  if (!pair) throw sessionEnded();
+  const { userId, sessionId } = pair;
+  return withAccount(db, userId, async (tx) => {
+    await usePair(tx, 'refreshHash', refreshToken, now);
+    const surplus = tx
+      .selectFrom('tokenPairs')
+      .select('sessionHash')
+      .where('sessionId', '=', sessionId)
+      .where('used', '=', false)
+      .orderBy('seq', 'desc')
+      .offset(MAX_UNUSED_PAIRS - 1);
+    await tx.deleteFrom('tokenPairs').where('sessionHash', 'in', surplus).execute();
+    return { userId, tokens: await issuePair(tx, now, userId, sessionId) };
+  });
+}
+
+export async function revokeSession({ db, clock }: Shop, refreshToken: string): Promise<void> {
+  const pair = await findPair(db, 'refreshHash', refreshToken, clock.now());
+  if (!pair) return;
+  await db.transaction().execute(async (tx) => {
+    await lockCard(tx, pair.userId);
+    await tx.deleteFrom('tokenPairs').where('sessionId', '=', pair.sessionId).execute();
+  });
+}
+
+export async function pruneSessions({ db, clock }: Shop): Promise<void> {
+  const expired = db
+    .selectFrom('tokenPairs')
+    .select('sessionHash')
+    .where('issuedAt', '<=', oldestLive('refreshHash', clock.now()))
+    .forUpdate()
+    .skipLocked();
+  await db.deleteFrom('tokenPairs').where('sessionHash', 'in', expired).execute();
 }

@@ -1,14 +1,15 @@
 import { endSession, refreshSession, signInWithGoogle } from '@kids-store/core';
-import { unauthorised } from '../errors';
 import type { Routes } from '../http/serve';
+import { googleVerifier } from './google';
 import { renewSession, revokeSession, startSession } from './sessions';
 import { standInIdentity } from './standIn';
 import { readUser, userIdFor } from './users';
 
 export const signInRoutes: Routes = (serve, shop) => {
+  const identityOf = shop.settings.mode === 'demo' ? standInIdentity : googleVerifier(shop);
+
   serve(signInWithGoogle, async ({ body }) => {
-    if (shop.settings.mode !== 'demo') throw unauthorised();
-    const userId = await userIdFor(shop, standInIdentity(body.idToken));
+    const userId = await userIdFor(shop, await identityOf(body.idToken));
     return { ...(await startSession(shop, userId)), user: await readUser(shop.db, userId) };
   });
 

@@ -11,17 +11,26 @@ export interface AccountTables {
     childBirthYears: Generated<number[]>;
     favouriteStoreIds: Generated<string[]>;
     pushOptIn: Generated<boolean>;
+    cartSyncIds: Generated<string[]>;
     deletionRequestedAt: Date | null;
     createdAt: Date;
   };
+  pendingErasures: { userId: string; dueAt: Date };
   tokenPairs: {
     sessionHash: string;
     refreshHash: string;
     sessionId: string;
     userId: string;
+    seq: Generated<number>;
     used: Generated<boolean>;
     issuedAt: Date;
   };
-  cartLines: { userId: string; variantId: string; qty: number; addedAt: Date };
-  favourites: { userId: string; productId: string; createdAt: Date };
+  cartLines: {
+    userId: string;
+    variantId: string;
+    qty: number;
+    seq: Generated<number>;
+    addedAt: Date;
+  };
+  favourites: { userId: string; productId: string; seq: Generated<number>; createdAt: Date };
 }

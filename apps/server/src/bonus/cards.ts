@@ -1,6 +1,7 @@
 import { sumOf } from '@kids-store/core';
 import { randomInt } from 'node:crypto';
 import type { Tx } from '../db/database';
+import { lockCard, postEntry } from './ledger';
 
 /** A random EAN-13 from the range that GS1 leaves to in-store use. */
 function newCardNumber(): string {
@@ -22,4 +23,23 @@ export async function openCard(tx: Tx, userId: string, now: Date): Promise<void>
       .returning('userId')
       .executeTakeFirst();
   } while (!opened);
+}
+
+/** Forfeits the balance and closes the card. A debt left by a voided receipt stays on record. */
+export async function closeCard(tx: Tx, userId: string, now: Date): Promise<void> {
+  const { balance } = await lockCard(tx, userId);
+  const points = -Math.max(0, balance);
+  await postEntry(tx, {
+    userId,
+    kind: 'expire',
+    points,
+    source: 'online',
+    cause: `deletion:${userId}`,
+    at: now,
+  });
+  await tx
+    .updateTable('bonusAccounts')
+    .set({ closedAt: now })
+    .where('userId', '=', userId)
+    .execute();
 }

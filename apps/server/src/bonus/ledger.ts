@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Tables, Tx } from '../db/database';
 
 export type LedgerEntry = Insertable<Tables['bonusTransactions']>;
@@ -19,12 +19,14 @@ export function lockCard(tx: Tx, userId: string) {
 /** Appends a signed entry and moves the balance with it. A closed card takes nothing. */
 export async function postEntry(tx: Tx, entry: LedgerEntry): Promise<void> {
   if (entry.points === 0) return;
-  const card = await tx
-    .updateTable('bonusAccounts')
-    .set((row) => ({ balance: row('balance', '+', entry.points), updatedAt: entry.at }))
-    .where('userId', '=', entry.userId)
-    .where('closedAt', 'is', null)
-    .returning('userId')
-    .executeTakeFirst();
-  if (card) await tx.insertInto('bonusTransactions').values(entry).execute();
+  const { userId, kind, points, source, orderId = null, storeId = null, cause, at } = entry;
+  await sql`
+    with card as (
+      update bonus_accounts set balance = balance + ${points}, updated_at = ${at}
+      where user_id = ${userId} and closed_at is null
+      returning user_id
+    )
+    insert into bonus_transactions (user_id, kind, points, source, order_id, store_id, cause, at)
+    select user_id, ${kind}, ${points}, ${source}, ${orderId}, ${storeId}, ${cause}, ${at} from card
+  `.execute(tx);
 }

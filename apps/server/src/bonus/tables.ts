@@ -9,6 +9,27 @@ export interface BonusTables {
     closedAt: Date | null;
     updatedAt: Date;
   };
+  qrKeys: { secret: string; retiredAt: Date | null };
+  tills: {
+    id: Generated<string>;
+    storeId: string;
+    name: string;
+    tokenHash: string;
+    createdAt: Date;
+    revokedAt: Date | null;
+  };
+  tillSales: {
+    tillId: string;
+    receiptId: string;
+    userId: string;
+    requestHash: string;
+    bonusSpent: number;
+    bonusEarned: number;
+    /** Just after the sale, so that a retry gets the same reply. */
+    balance: number;
+    at: Date;
+    voidedAt: Date | null;
+  };
   bonusTransactions: {
     id: Generated<string>;
     seq: Generated<number>;

@@ -3,6 +3,8 @@ import { productCard } from './catalogue';
 import { day, id, instant, listOf, pageOf, pageQuery, phone, text } from './fields';
 import { defineRoute } from './route';
 
+export const MAX_NAME_LENGTH = 60;
+
 export const user = z.object({
   id,
   name: z.string(),
@@ -19,7 +21,7 @@ export type User = z.infer<typeof user>;
 
 export const profileChanges = z
   .object({
-    name: text(60),
+    name: text(MAX_NAME_LENGTH),
     phone: phone.nullable(),
     email: text(254)
       .pipe(z.email({ pattern: z.regexes.unicodeEmail }))
