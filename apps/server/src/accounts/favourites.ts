@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@kids-store/core';
 import type { Db } from '../db/database';
 import { badInput, notFound } from '../errors';
 import type { Shop } from '../shop';
@@ -40,4 +41,10 @@ export async function forgetFavourite(db: Db, userId: string, productId: string)
     .where('userId', '=', userId)
     .where('productId', '=', productId)
     .execute();
+}
+
+export async function favouritePage({ db, catalogue }: Shop, userId: string, page: number) {
+  const cards = catalogue.cardsOf(await favouriteIds(db, userId));
+  const items = cards.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE);
+  return { items, total: cards.length, page };
 }

@@ -4,6 +4,7 @@ import {
   getCart,
   getMe,
   listFavouriteIds,
+  listFavourites,
   patchMe,
   previewDeletion,
   putCart,
@@ -12,7 +13,7 @@ import {
 import type { Routes } from '../http/serve';
 import { readCart, syncCart } from './cart';
 import { deleteAccount, foreseeDeletion } from './deletion';
-import { favouriteIds, forgetFavourite, saveFavourite } from './favourites';
+import { favouriteIds, favouritePage, forgetFavourite, saveFavourite } from './favourites';
 import { changeProfile } from './profile';
 import { signInRoutes } from './signInRoutes';
 import { readUser } from './users';
@@ -27,6 +28,7 @@ const shopperRoutes: Routes = (serve, shop) => {
   serve(getCart, ({ userId }) => readCart(db, userId));
   serve(putCart, ({ userId, body }) => syncCart(shop, userId, body));
 
+  serve(listFavourites, ({ userId, query }) => favouritePage(shop, userId, query.page));
   serve(listFavouriteIds, async ({ userId }) => ({ items: await favouriteIds(db, userId) }));
   serve(addFavourite, ({ userId, params }) => saveFavourite(shop, userId, params.productId));
   serve(removeFavourite, ({ userId, params }) => forgetFavourite(db, userId, params.productId));
