@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LiveOrder } from '~/components/LiveOrder';
 import type { TabName } from '~/navigation/types';
@@ -55,11 +55,4 @@ export function Screen({ header, redHeader, footer, tab, liveOrder, grey, childr
   );
 }
 
-/** A screen's scrolling body, with the usual margins. */
-export const Body = (props: ScrollViewProps & { ref?: React.Ref<ScrollView> }) => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
-    contentContainerClassName="grow gap-3 p-4"
-    {...props}
-  />
-);
+export { Body } from './Body';

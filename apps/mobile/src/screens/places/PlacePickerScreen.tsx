@@ -1,0 +1,3 @@
+export function PlacePickerScreen() {
+  return null;
+}
