@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { openOrdersQuery } from '~/api/orders';
 import { push } from '~/navigation/navigator';
-import { useUser } from '~/store/session';
+import { useSignedIn } from '~/store/session';
 import { Icon } from './Icon';
 import { METHOD_ICONS } from './ordering/Destination';
 import { useNextDate } from './ordering/status';
@@ -44,7 +44,7 @@ function Banner({ order, others }: { order: Order; others: number }) {
 
 /** The order under way. One that waits to be collected comes before a newer one. */
 export function LiveOrder() {
-  const signedIn = useUser() !== null;
+  const signedIn = useSignedIn();
   const focused = useIsFocused();
   const { data } = useQuery({
     ...openOrdersQuery,

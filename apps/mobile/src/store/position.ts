@@ -5,7 +5,9 @@ import { onSessionEvent } from './sessionEvents';
 const TIMEOUT_MS = 10_000;
 
 /** The state of "Nearest first". It is never written to disk or sent anywhere. */
-export const usePosition = create<{ found: Located | 'off' | 'locating' }>(() => ({ found: 'off' }));
+export const usePosition = create<{ found: Located | 'off' | 'locating' }>(() => ({
+  found: 'off',
+}));
 
 const turnOff = () => usePosition.setState({ found: 'off' });
 

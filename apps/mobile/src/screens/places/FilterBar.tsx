@@ -27,7 +27,10 @@ function CityChip({ filters: { cities, city, setCity } }: { filters: PlaceFilter
       />
       {open && (
         <Dialog title={t('places.city')} onClose={close}>
-          <View role="radiogroup" aria-label={t('places.city')} className="flex-row flex-wrap gap-x-2">
+          <View
+            role="radiogroup"
+            aria-label={t('places.city')}
+            className="flex-row flex-wrap gap-x-2">
             {[undefined, ...cities].map((one) => (
               <Chip
                 key={one ?? ''}
@@ -72,7 +75,11 @@ export function FilterBar({ filters, suitable }: { filters: PlaceFilters; suitab
           }}
         />
         {suitable && (
-          <Chip label={suitable} on={suitableOnly} onPress={() => filters.setSuitableOnly(!suitableOnly)} />
+          <Chip
+            label={suitable}
+            on={suitableOnly}
+            onPress={() => filters.setSuitableOnly(!suitableOnly)}
+          />
         )}
       </ChipRow>
       {(found === 'denied' || found === 'unavailable') && (

@@ -1,6 +1,14 @@
 import type { Store } from '@kids-store/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ComponentProps } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentProps,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Bone, Skeleton } from '~/components/Skeleton';
@@ -41,7 +49,14 @@ function InView({ filters: { listed, leaveView } }: { filters: PlaceFilters }) {
 }
 
 /** A map and a list of places that follow each other. */
-export function PlaceBrowser({ suitableLabel, toneOf, onSelect, selectedId, rowOf, ...rules }: Props) {
+export function PlaceBrowser({
+  suitableLabel,
+  toneOf,
+  onSelect,
+  selectedId,
+  rowOf,
+  ...rules
+}: Props) {
   const { t } = useTranslation();
   const filters = usePlaceFilters(rules);
   const { mapped, listed, position, frame, bounds } = filters;

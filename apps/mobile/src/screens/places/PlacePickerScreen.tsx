@@ -71,7 +71,9 @@ export function PlacePickerScreen({ route, navigation }: ScreenProps<'PlacePicke
   );
   return (
     <Screen header={<TitleBar title={t(`places.choose.${kind}`)} />} footer={footer}>
-      <Loaded query={waiting ? { ...waiting, data: undefined } : places} skeleton={<PlacesSkeleton />}>
+      <Loaded
+        query={waiting ? { ...waiting, data: undefined } : places}
+        skeleton={<PlacesSkeleton />}>
         {({ items }) => (
           <PlaceBrowser
             favouritesFirst

@@ -47,7 +47,9 @@ function SizedMap({ pins, frame, selectedId, position, size, ...on }: Props & { 
 
   /** A place chosen in the list is brought into view, close enough to stand apart. */
   function cameraFor(pin: Pin): Camera {
-    const alone = clusters.marksIn(boundsOf(camera, size), camera.zoom).some((m) => m.id === pin.id);
+    const alone = clusters
+      .marksIn(boundsOf(camera, size), camera.zoom)
+      .some((m) => m.id === pin.id);
     if (alone && within(pin, boundsOf(camera, size, -OVERHANG))) return camera;
     return { ...project(pin), zoom: Math.max(camera.zoom, STREET_ZOOM - 1) };
   }
@@ -84,8 +86,20 @@ function SizedMap({ pins, frame, selectedId, position, size, ...on }: Props & { 
     <>
       <Surface {...{ camera, size, marks, position, onMove, onMark }} />
       <View className="absolute right-1 top-1">
-        <RoundButton small kind="raised" icon={Plus} label={t('places.zoomIn')} onPress={zoomBy(1)} />
-        <RoundButton small kind="raised" icon={Minus} label={t('places.zoomOut')} onPress={zoomBy(-1)} />
+        <RoundButton
+          small
+          kind="raised"
+          icon={Plus}
+          label={t('places.zoomIn')}
+          onPress={zoomBy(1)}
+        />
+        <RoundButton
+          small
+          kind="raised"
+          icon={Minus}
+          label={t('places.zoomOut')}
+          onPress={zoomBy(-1)}
+        />
       </View>
     </>
   );
@@ -101,7 +115,8 @@ export function PlaceMap(props: Props) {
       aria-label={t('places.map')}
       className="flex-1 overflow-hidden rounded-group bg-page"
       onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width * layout.height > 0) setSize({ width: layout.width, height: layout.height });
+        if (layout.width * layout.height > 0)
+          setSize({ width: layout.width, height: layout.height });
       }}>
       {size && props.frame.length > 0 && <SizedMap {...props} size={size} />}
     </View>

@@ -21,7 +21,9 @@ function gridOf({ x, y, zoom }: Camera, { width, height }: Size): string {
     const first = (room / 2 - centre * worldWidth(zoom)) % cell;
     return Array.from({ length: room / cell + 3 }, (_, i) => draw(first + i * cell)).join('');
   };
-  return lines(x, width, (at) => `M${at} 0V${height}`) + lines(y, height, (at) => `M0 ${at}H${width}`);
+  return (
+    lines(x, width, (at) => `M${at} 0V${height}`) + lines(y, height, (at) => `M0 ${at}H${width}`)
+  );
 }
 
 type PinProps = Omit<Mark, 'lat' | 'lng'> & Pick<SurfaceProps, 'onMark'>;
@@ -61,12 +63,12 @@ export function Plan({ camera, size, marks, position, onMove, onMark }: SurfaceP
   const colours = useColours();
   const distance = useDistance();
   const gesture = useMemo(() => {
-    const drag = Gesture.Pan().runOnJS(true).onChange(({ changeX, changeY }) =>
-      onMove((now) => dragged(now, changeX, changeY))
-    );
-    const pinch = Gesture.Pinch().runOnJS(true).onChange(({ scaleChange }) =>
-      onMove((now) => zoomed(now, Math.log2(scaleChange)))
-    );
+    const drag = Gesture.Pan()
+      .runOnJS(true)
+      .onChange(({ changeX, changeY }) => onMove((now) => dragged(now, changeX, changeY)));
+    const pinch = Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ scaleChange }) => onMove((now) => zoomed(now, Math.log2(scaleChange))));
     return Gesture.Simultaneous(drag, pinch);
   }, [onMove]);
   const scale = scaleOf(camera, SCALE_ROOM);
@@ -77,7 +79,11 @@ export function Plan({ camera, size, marks, position, onMove, onMark }: SurfaceP
         <View aria-hidden className="absolute inset-0">
           <Svg {...size}>
             <Path d={gridOf(camera, size)} stroke={colours.line} />
-            <Path d={`M12 ${size.height - 14}v5h${scale.length}v-5`} stroke={colours.ink} fill="none" />
+            <Path
+              d={`M12 ${size.height - 14}v5h${scale.length}v-5`}
+              stroke={colours.ink}
+              fill="none"
+            />
             {you && <Circle cx={you.x} cy={you.y} r={24} fill={colours.yellow} opacity={0.35} />}
           </Svg>
         </View>

@@ -39,7 +39,10 @@ export const project = ({ lat, lng }: Point) => ({
   y: 0.5 - Math.asinh(Math.tan(radians(clamp(lat, -85, 85)))) / (2 * Math.PI),
 });
 
-export const pointAt = ({ x, y }: Pick<Camera, 'x' | 'y'>): Point => ({ lat: latAt(y), lng: lngAt(x) });
+export const pointAt = ({ x, y }: Pick<Camera, 'x' | 'y'>): Point => ({
+  lat: latAt(y),
+  lng: lngAt(x),
+});
 
 export const zoomed = (camera: Camera, by: number): Camera => ({
   ...camera,
