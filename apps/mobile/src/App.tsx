@@ -4,10 +4,12 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { localPush } from '~/api/localPush';
 import { queryClient } from '~/api/queryClient';
 import { useAccountUpkeep } from '~/hooks/useAccountUpkeep';
 import { useCartSync } from '~/hooks/useCartSync';
 import { useLaunch } from '~/hooks/useLaunch';
+import { usePush } from '~/hooks/usePush';
 import { Crashed } from '~/layouts/Crashed';
 import { Toast } from '~/layouts/Toast';
 import { Navigation } from '~/navigation/Navigation';
@@ -19,6 +21,7 @@ startCrashReports();
 function Shop() {
   useAccountUpkeep();
   useCartSync();
+  usePush(localPush);
   return (
     <>
       <StatusBar style="auto" />

@@ -5,13 +5,14 @@ import { Touchable } from './Touchable';
 interface Props {
   label: string;
   hint?: string;
+  weight?: 'regular' | 'semibold';
   on: boolean;
   onChange: (on: boolean) => void;
   disabled?: boolean;
 }
 
 /** A switch whose whole row is the target. */
-export function SwitchRow({ label, hint, on, onChange, disabled }: Props) {
+export function SwitchRow({ label, hint, weight, on, onChange, disabled }: Props) {
   return (
     <Touchable
       role="switch"
@@ -20,7 +21,9 @@ export function SwitchRow({ label, hint, on, onChange, disabled }: Props) {
       onPress={() => onChange(!on)}
       className="flex-row items-center gap-3">
       <View className="flex-1">
-        <Text tone={disabled ? 'muted' : 'ink'}>{label}</Text>
+        <Text weight={weight} tone={disabled ? 'muted' : 'ink'}>
+          {label}
+        </Text>
         {hint !== undefined && (
           <Text size="small" tone="muted">
             {hint}

@@ -27,7 +27,7 @@ const followCard = () =>
     const { card } = useKeptCard.getState();
     if (!data || dataUpdatedAt === card?.seenAt) return;
     keepCard(data, dataUpdatedAt);
-    if (card && card.updatedAt !== data.updatedAt) void reload(listBonusHistory);
+    if (card && card.balance !== data.balance) void reload(listBonusHistory);
   });
 
 /** Fetches the profile and the card at launch, at sign-in and on each return to the foreground. */

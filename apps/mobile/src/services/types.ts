@@ -28,9 +28,23 @@ export interface Notice {
 export interface Notifications {
   /** Calls back with the order of a tapped notice, even of one that launched the app. */
   onTap(handler: (orderId: string) => void): () => void;
-  /** Asks for permission, unless the shopper has already answered. */
+  /** Asks for permission, if the system still lets the app ask. */
   ask(): Promise<void>;
   allowed(): Promise<boolean>;
   show(notice: Notice): Promise<void>;
   clear(): Promise<void>;
+}
+
+export interface PushMessage {
+  orderId: string;
+  /** The shopper tapped the notice; otherwise it has only arrived. */
+  opened: boolean;
+}
+
+/** How order news reaches the shopper. A push vendor can take the local version's place. */
+export interface PushChannel {
+  /** Starts receiving for the signed-in shopper. The function it returns stops that. */
+  register(): () => void;
+  onMessage(handler: (message: PushMessage) => void): () => void;
+  setOptIn(optIn: boolean): void;
 }

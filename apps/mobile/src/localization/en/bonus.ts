@@ -6,7 +6,7 @@ export const bonus = {
   worth: '1 point = 1 ₽. Pay up to {{percent}}% with points',
   owed: 'A return took the balance below zero. New points cover it first',
   asOf: 'Offline: balance as of {{time}}',
-  staleAsOf: 'Could not refresh: balance as of {{time}}',
+  lastAsOf: 'Last known balance as of {{time}}',
   validUntil: 'Code valid until {{time}}',
   expired: 'This code expired on {{time}}. Go online to get a new one.',
   refresh: 'Refresh the code',

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '~/components/Button';
 import { CardArt } from '~/components/CardArt';
-import { Perks } from '~/components/Perks';
+import { Fact } from '~/components/Fact';
 import { Heading, Text } from '~/components/Text';
 import { Body, Screen } from '~/layouts/Screen';
 import { TitleBar } from '~/layouts/TitleBar';
@@ -50,13 +50,11 @@ export function SignInScreen() {
             {t(`account.signIn.${reason}Hint`)}
           </Text>
         </View>
-        <Perks
-          items={[
-            [Package, t('account.signIn.perks.orders')],
-            [Gift, t('account.signIn.perks.points')],
-            [Heart, t('account.signIn.perks.favourites')],
-          ]}
-        />
+        <View className="gap-3">
+          <Fact icon={Package}>{t('account.signIn.perks.orders')}</Fact>
+          <Fact icon={Gift}>{t('account.signIn.perks.points')}</Fact>
+          <Fact icon={Heart}>{t('account.signIn.perks.favourites')}</Fact>
+        </View>
       </Body>
     </Screen>
   );

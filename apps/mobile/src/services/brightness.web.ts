@@ -1,0 +1,1 @@
+export const setFullBrightness = (_full: boolean) => {};
