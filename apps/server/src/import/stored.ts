@@ -1,4 +1,5 @@
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
+import { anyOf } from '../db/anyOf';
 import type { Tables, Tx } from '../db/database';
 import { CategoryTree } from './categories';
 import type { Item } from './items';
@@ -44,7 +45,6 @@ export interface Stored {
 export const shelfKey = (variantId: string, storeId: string) => `${variantId}/${storeId}`;
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
-const anyOf = (values: string[]) => sql<string>`any(${values})`;
 
 export async function loadStored(tx: Tx, items: Item[]): Promise<Stored> {
   const stored: Stored = {

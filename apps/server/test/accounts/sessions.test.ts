@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { ok } from '../support/client';
+import { clientOf, ok } from '../support/client';
 import { startShop } from '../support/testShop';
 
 let shop;
@@ -34,4 +34,27 @@ test('bad input names the field, and the route is documented', async () => {
   const { status, body } = await shop.guest.post('/auth/google', { idToken: 5 });
   expect([status, Object.keys(body.fields)]).toEqual([400, ['idToken']]);
   expect((await ok(shop.guest.get('/docs/json'))).paths).toHaveProperty(['/auth/google']);
+});
+
+test('a sign-out that races a refresh leaves no live token', async () => {
+  const shopper = await shop.shopper();
+  const { refreshToken } = shopper;
+  const [renewed] = await Promise.all([
+    refresh(shopper),
+    ok(shop.guest.post('/auth/sign-out', { refreshToken })),
+  ]);
+  expect((await clientOf(shop.url, renewed.body.sessionToken).get('/me')).status).toBe(401);
+});
+
+test('a session keeps a bounded number of pairs, and the job removes expired ones', async () => {
+  const shopper = await shop.shopper();
+  const pairs = () =>
+    shop.db.selectFrom('tokenPairs').selectAll().where('userId', '=', shopper.user.id).execute();
+  for (let i = 0; i < 15; i++) await ok(refresh(shopper));
+  expect(await pairs()).toHaveLength(11);
+  shop.clock.advance(15 * 60_000);
+  expect((await shopper.get('/me')).status).toBe(401);
+  shop.clock.advance(90 * 24 * 3_600_000);
+  await shop.runJobs();
+  expect(await pairs()).toEqual([]);
 });

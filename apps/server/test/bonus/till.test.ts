@@ -1,6 +1,7 @@
 import { Command } from 'commander';
-import { addTillCommands } from '../../src/cli/tillCommands';
+import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { addTillCommands } from '../../src/cli/tillCommands';
 import { clientOf, ok } from '../support/client';
 import { ADMIN_TOKEN, startShop } from '../support/testShop';
 
@@ -75,14 +76,66 @@ test('a code outlives its key, but not an altered digit, a closed card or a revo
   await expect(shop.db.deleteFrom('bonusTransactions').execute()).rejects.toThrow('append-only');
 });
 
-test('the command sells to the demo shopper with no arguments', async () => {
+test('any run of sales, retries and voids leaves the balance that the rules give', async () => {
+  const step = fc.record({
+    receipt: fc.nat(4),
+    voids: fc.boolean(),
+    roubles: fc.integer({ min: 1, max: 20_000 }),
+    spend: fc.nat(700),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 8, maxLength: 16 }), async (steps) => {
+      const { till, shopper, item, card, sell } = await atTill();
+      const sales = new Map();
+      let balance = 500;
+      for (const { receipt, voids, roubles, spend } of steps) {
+        const made = sales.get(receipt);
+        if (voids) {
+          expect((await till.post(`/till/sales/r${receipt}/void`)).status).toBe(made ? 200 : 404);
+          if (made) [balance, made.gain] = [balance - made.gain, 0];
+        } else if (made) {
+          expect(await ok(sell(made.body))).toEqual(made.reply);
+        } else {
+          const lines = [{ sku: item.sku, price: roubles, qty: 1 }];
+          const body = { receiptId: `r${receipt}`, lines, bonusSpent: spend };
+          const { status, body: reply } = await sell(body);
+          const allowed = spend <= Math.max(0, balance) && spend * 10 <= roubles * 3;
+          expect(status).toBe(allowed ? 200 : 409);
+          const gain = allowed ? Math.max(0, Math.floor(roubles / 20) - spend) - spend : 0;
+          if (allowed) sales.set(receipt, { body, reply, gain });
+          balance += gain;
+        }
+        expect((await card()).balance).toBe(balance);
+      }
+      const { items } = await ok(shopper.get('/bonus/history'));
+      expect(items.reduce((sum, { points }) => sum + points, 0)).toBe(balance);
+    }),
+    { seed: 6, numRuns: 12, endOnFailure: true }
+  );
+});
+
+test('card numbers carry an EAN-13 check digit, and the list of tills holds no token', async () => {
+  const { id, card } = await atTill();
+  const digits = [...(await card()).cardNumber].map(Number);
+  expect(digits.reduce((sum, digit, i) => sum + digit * (i % 2 ? 3 : 1), 0) % 10).toBe(0);
+  const listed = (await ok(shop.admin.get('/admin/tills'))).items.find((till) => till.id === id);
+  expect(Object.keys(listed).filter((field) => /token|hash/i.test(field))).toEqual([]);
+});
+
+test('the command sells to the demo shopper, rotates the key and voids the sale', async () => {
   await atTill();
   const log = vi.spyOn(console, 'log').mockImplementation(() => {});
-  const program = new Command();
-  addTillCommands(program);
-  await program.parseAsync(['till', 'sell', '--url', shop.url, '--token', ADMIN_TOKEN], {
-    from: 'user',
-  });
-  expect(log.mock.calls[0][0]).toContain('earned 50, balance 50');
+  async function command(...args) {
+    log.mockClear();
+    const program = new Command();
+    addTillCommands(program);
+    const remote = ['--url', shop.url, '--token', ADMIN_TOKEN];
+    await program.parseAsync(['till', ...args, ...remote], { from: 'user' });
+    return log.mock.calls.join('\n');
+  }
+  const sold = await command('sell');
+  expect(sold).toContain('earned 50, balance 50');
+  expect(await command('rotate-key')).toContain('The key is new');
+  expect(await command(.../void .*/.exec(sold)[0].split(' '))).toContain('balance 0');
   log.mockRestore();
 });
