@@ -1,5 +1,13 @@
 import { ok } from '../apps/server/test/support/client';
-import { banner, cardCode, continueAs, cutOff, reconnect, signOut, storedText } from './support/account';
+import {
+  banner,
+  cardCode,
+  continueAs,
+  cutOff,
+  reconnect,
+  signOut,
+  storedText,
+} from './support/account';
 import { button, googleButton, openTab, signIn, text } from './support/app';
 import { fillCart, group } from './support/ordering';
 import { expect, test } from './support/test';
@@ -11,7 +19,10 @@ test('a 5xx shows the retry toast, and Retry loads the page', async ({ page, sho
   const failure = { status: 503, json: { code: 'unavailable', message: 'Try again' } };
   await page.route(`${shop.url}/products/${productId}`, (route) => route.fulfill(failure));
   await page.goto(`product/${productId}`);
-  const retry = button(page.getByRole('alert').filter({ hasText: 'Something went wrong' }), 'Retry');
+  const retry = button(
+    page.getByRole('alert').filter({ hasText: 'Something went wrong' }),
+    'Retry'
+  );
   await expect(retry).toBeVisible();
   await reconnect(page);
   await retry.click();

@@ -8,7 +8,13 @@ import {
   type ProfileChanges,
 } from '@kids-store/core';
 import { useMutation } from '@tanstack/react-query';
-import { forgetSession, sessionTokens, startSession, updateUser } from '~/store/session';
+import {
+  forgetSession,
+  sessionTokens,
+  startSession,
+  updateUser,
+  useSession,
+} from '~/store/session';
 import { call } from './client';
 import { routeQuery } from './queries';
 import { queryClient } from './queryClient';
@@ -36,10 +42,10 @@ export async function signIn(idToken: string): Promise<void> {
 
 /** Works offline too: the tokens are destroyed here, and the server's half then lapses unused. */
 export async function signOut(): Promise<void> {
-  const tokens = sessionTokens();
-  if (!tokens) return;
-  await forgetSession(tokens.userId);
-  await call(endSession, { body: { refreshToken: tokens.refreshToken } }).catch(() => {});
+  const { user } = useSession.getState();
+  const refreshToken = sessionTokens()?.refreshToken;
+  if (user) await forgetSession(user.id);
+  if (refreshToken) await call(endSession, { body: { refreshToken } }).catch(() => {});
 }
 
 export async function deleteMyData(): Promise<void> {

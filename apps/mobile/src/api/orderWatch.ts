@@ -58,7 +58,7 @@ export function watchOrders(onChange: (order: Order) => void): () => void {
     ...openOrdersQuery,
     staleTime: 0,
     refetchInterval: ({ state }) => (state.data?.total ? POLL_MS.withOrders : POLL_MS.without),
-    notifyOnChangeProps: ['dataUpdatedAt'],
+    notifyOnChangeProps: ['data', 'dataUpdatedAt'],
   }).subscribe(({ data }) => data && compare(data.items));
 
   return () => {

@@ -44,6 +44,7 @@ export const queryClient: QueryClient = new QueryClient({
 const personal = (query: Query) => query.meta?.personal === true;
 
 onSessionEvent(({ kind }) => {
+  failingPolls.clear();
   // A toast's action, or a queued write, would run as the next person.
   hideToast();
   if (kind !== 'signedIn') queryClient.getMutationCache().clear();

@@ -1,13 +1,14 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Doodles } from '~/layouts/Doodles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** A drawing of the bonus card, for those who have none yet. */
+/** A drawing of the bonus card, for those who have none yet. A short screen needs the room. */
 export function CardArt() {
   const { t } = useTranslation();
+  if (useWindowDimensions().height < 660) return null;
   return (
     <View aria-hidden className="my-4 w-56 self-center">
       <View className="absolute inset-0 rotate-6 rounded-group bg-yellow" />

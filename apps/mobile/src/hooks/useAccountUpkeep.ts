@@ -1,18 +1,13 @@
-import { getBonusCard, listBonusHistory } from '@kids-store/core';
+import { listBonusHistory } from '@kids-store/core';
 import { QueryObserver } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { profileQuery } from '~/api/account';
-import { bonusCardQuery } from '~/api/bonus';
+import { bonusCardQuery, renewCard } from '~/api/bonus';
 import { reload } from '~/api/queries';
 import { queryClient } from '~/api/queryClient';
-import { keepCard, useKeptCard, wantNewCode } from '~/store/bonusCard';
+import { keepCard, useKeptCard } from '~/store/bonusCard';
 import { updateUser, useSession } from '~/store/session';
-
-export function renewCard(): Promise<unknown> {
-  wantNewCode();
-  return reload(getBonusCard);
-}
 
 const followProfile = () =>
   new QueryObserver(queryClient, { ...profileQuery, notifyOnChangeProps: ['data'] }).subscribe(
@@ -22,10 +17,10 @@ const followProfile = () =>
 const followCard = () =>
   new QueryObserver(queryClient, {
     ...bonusCardQuery,
-    notifyOnChangeProps: ['dataUpdatedAt'],
+    notifyOnChangeProps: ['data', 'dataUpdatedAt'],
   }).subscribe(({ data, dataUpdatedAt }) => {
     const { card } = useKeptCard.getState();
-    if (!data || dataUpdatedAt === card?.seenAt) return;
+    if (!data) return;
     keepCard(data, dataUpdatedAt);
     if (card && card.balance !== data.balance) void reload(listBonusHistory);
   });

@@ -26,7 +26,7 @@ const screens = Object.entries({ ...catalogueScreens, ...orderScreens, ...accoun
 ][];
 
 const linking: LinkingOptions<StackParams> = {
-  prefixes: [createURL('/')],
+  prefixes: [createURL('/', { scheme: 'kidsstore' })],
   config: {
     path: Platform.OS === 'web' ? Constants.expoConfig?.experiments?.baseUrl : undefined,
     initialRouteName: 'Tabs',

@@ -24,16 +24,26 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: jest.requireActual('./phone').constants,
 }));
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  randomUUID: jest.requireActual('node:crypto').randomUUID,
-}));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomFillSync, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID,
+    getRandomValues: randomFillSync,
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      createHash(algorithm).update(text).digest(encoding),
+  };
+});
 jest.mock('expo-linking', () => ({ createURL: (path) => `kidsstore://${path}` }));
 jest.mock('expo-application', () => ({ applicationId: 'test.kidsstore' }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: jest.fn(),
   recordError: jest.fn(),
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
 }));
 jest.mock('react-native-maps', () => {
   const { View } = jest.requireActual('react-native');

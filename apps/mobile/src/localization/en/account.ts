@@ -48,7 +48,7 @@ export const account = {
     leave: 'Discard changes',
     errors: {
       name: 'Enter a name of 1 to 60 characters',
-      phone: 'Enter a Russian mobile number, like +7 916 123-45-67',
+      phone: 'Enter a Russian mobile number',
       email: 'Enter an address like name@example.com',
       birthDate: 'Choose a date between 1900 and today',
       childBirthYears: 'Enter a year from 1970 to {{latest}}',

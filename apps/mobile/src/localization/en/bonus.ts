@@ -13,7 +13,7 @@ export const bonus = {
   guest: {
     title: 'Every purchase earns points',
     earn: 'Earn points in the app and in our stores',
-    spend: 'Pay up to {{percent}}% with points: 1 point is 1 ₽',
+    spend: 'Pay up to {{percent}}% with points: 1\u00a0point\u00a0=\u00a01\u00a0₽',
     offline: 'The card works at the till with no internet',
   },
   history: {

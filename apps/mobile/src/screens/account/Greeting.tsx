@@ -1,16 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
 import Gift from 'lucide-react-native/icons/gift';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { bonusCardQuery } from '~/api/bonus';
 import { Icon } from '~/components/Icon';
 import { Heading, Text } from '~/components/Text';
 import { Touchable } from '~/components/Touchable';
+import { useKeptFresh } from '~/hooks/useKeptFresh';
 import { push } from '~/navigation/navigator';
 import { useBalance } from '~/store/bonusCard';
 import { useUser } from '~/store/session';
 
-function PointsBadge({ balance }: { balance: number }) {
+function PointsBadge() {
   const { t } = useTranslation();
+  const balance = useBalance();
+  useKeptFresh(useQuery(bonusCardQuery));
+  if (balance === undefined) return null;
   return (
     <Touchable
       role="link"
@@ -28,8 +34,8 @@ function PointsBadge({ balance }: { balance: number }) {
 
 export function Greeting() {
   const { t } = useTranslation();
-  const balance = useBalance();
-  const words = useUser()?.name.split(/\s+/).slice(0, 2) ?? [];
+  const user = useUser();
+  const words = user?.name.split(/\s+/).slice(0, 2) ?? [];
   const initials = words.map((word) => Array.from(word)[0]).join('');
   const [name] = words;
   return (
@@ -47,7 +53,7 @@ export function Greeting() {
         <Heading size="large" tone="white" numberOfLines={2}>
           {name ? t('account.hello', { name }) : t('account.helloGuest')}
         </Heading>
-        {balance !== undefined && <PointsBadge balance={balance} />}
+        {user && <PointsBadge />}
       </View>
     </View>
   );

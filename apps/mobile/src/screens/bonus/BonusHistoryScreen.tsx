@@ -33,9 +33,12 @@ function Entry({ entry }: { entry: BonusTransaction }) {
           {t(`bonus.history.kinds.${kind === 'earn' && points < 0 ? 'takenBack' : kind}`)}
         </Text>
         {origin !== null && (
-          <Text size="small" tone={orderId ? 'accent' : 'ink'}>
-            {origin}
-          </Text>
+          <View className="flex-row items-center">
+            <Text size="small" tone={orderId ? 'accent' : 'ink'} className="shrink">
+              {origin}
+            </Text>
+            {orderId !== null && <Icon icon={ChevronRight} colour="accent" size={16} />}
+          </View>
         )}
         <Text size="small" tone="muted">
           {date(at, { year: 'numeric', hour: '2-digit', minute: '2-digit' })}
@@ -44,7 +47,6 @@ function Entry({ entry }: { entry: BonusTransaction }) {
       <Text size="title" weight="bold" tone={points > 0 ? 'good' : 'ink'}>
         {`${points < 0 ? '−' : '+'}${number(Math.abs(points))}`}
       </Text>
-      <View className="w-5">{orderId && <Icon icon={ChevronRight} colour="muted" />}</View>
     </>
   );
   if (!orderId) return <View className={ROW}>{content}</View>;

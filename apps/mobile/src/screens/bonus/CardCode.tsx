@@ -17,7 +17,7 @@ export const CardCode = memo(function CardCode(card: { qr: string; cardNumber: s
   const size = useCodeSize();
   const number = card.cardNumber.replace(/^(\d)(\d{4})(\d{4})/, '$1 $2 $3 ');
   return (
-    <View className="items-center gap-1">
+    <View className="items-center gap-2">
       <View
         accessible
         role="img"
@@ -26,7 +26,7 @@ export const CardCode = memo(function CardCode(card: { qr: string; cardNumber: s
         <QRCode
           value={card.qr}
           size={size}
-          quietZone={size / 8}
+          quietZone={size / 7}
           color={palette.light.ink}
           backgroundColor={palette.light.white}
         />

@@ -7,6 +7,6 @@ export const DayField = ({ label, value, onChange }: DayFieldProps) => (
     aria-label={label}
     value={value}
     onChange={(event) => onChange(event.target.value)}
-    className="min-h-12 w-full rounded-field border border-edge bg-surface px-3 py-2 text-[16px] text-ink dark:[color-scheme:dark]"
+    className="min-h-12 w-full rounded-field border border-edge bg-surface px-3 py-2 text-[16px] text-ink [font-family:-apple-system,Roboto,Arial,sans-serif] dark:[color-scheme:dark]"
   />
 );

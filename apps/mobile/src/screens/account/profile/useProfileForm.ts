@@ -26,17 +26,18 @@ const yearsOf = (typed: string[]) => typed.filter((year) => year.trim()).map(Num
 export const isYearValid = (year: string) => check({ childBirthYears: yearsOf([year]) }).success;
 
 const resolver: Resolver<Typed, unknown, ProfileChanges> = (typed) => {
-  const { data, error } = check({
+  const changes = {
     name: typed.name,
     phone: typed.phone.trim() || null,
     email: typed.email.trim() || null,
     birthDate: typed.birthDate || null,
     childBirthYears: yearsOf(typed.childBirthYears),
-  });
+  };
+  const { data } = check(changes);
   if (data) return { values: data, errors: {} };
-  const errors: FieldErrors<Typed> = Object.fromEntries(
-    error.issues.map(({ path }) => [path[0], INVALID])
-  );
+  // One field at a time, since the schema skips its date rules after another field's failure.
+  const wrong = FIELDS.filter((field) => !check({ [field]: changes[field] }).success);
+  const errors: FieldErrors<Typed> = Object.fromEntries(wrong.map((field) => [field, INVALID]));
   return { values: {}, errors };
 };
 
@@ -44,7 +45,6 @@ export function useProfileForm(user: User) {
   const save = useSaveProfile();
   const { control, handleSubmit, setError, getFieldState, formState } = useForm({
     defaultValues: typedOf(user),
-    mode: 'onTouched',
     resolver,
   });
 
