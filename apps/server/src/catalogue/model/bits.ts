@@ -55,7 +55,10 @@ export function addAll(target: Bits, other: Bits): Bits {
   return target;
 }
 
-export const isEmpty = (bits: Bits): boolean => bits.every((word) => word === 0);
+export function isEmpty(bits: Bits): boolean {
+  for (let i = 0; i < bits.length; i++) if (bits[i] !== 0) return false;
+  return true;
+}
 
 /** The slots in a set, in rising order. */
 export function slotsOf(bits: Bits): Int32Array {

@@ -1,6 +1,6 @@
 import { scratch, type Bits } from './bits';
 import { encoded } from './json';
-import { entryOf, SlotSet } from './slotSet';
+import { Column, entryOf, SlotSet } from './slotSet';
 
 interface Value {
   code: number;
@@ -20,6 +20,13 @@ interface Group {
 /** A count for each value, by its code. */
 export type Counts = Int32Array;
 
+function tally(slots: Int32Array, codes: Int32Array, counts: Counts) {
+  for (let i = 0; i < slots.length; i++) {
+    const code = codes[slots[i] ?? 0] ?? 0;
+    counts[code] = (counts[code] ?? 0) + 1;
+  }
+}
+
 /**
  * One filter's index. A product has one key, which stands for any number of values, such as a
  * category with its ancestors. Counting then costs one increment a product.
@@ -28,7 +35,7 @@ export class Facet {
   private readonly values = new Map<string, Value>();
   private readonly groupByKey = new Map<string, Group>();
   private readonly groups: Group[] = [];
-  private readonly groupCodes: number[] = [];
+  private readonly groupCodes = new Column();
   private ordered: Value[] | null = null;
 
   constructor(
@@ -43,11 +50,11 @@ export class Facet {
       return made;
     });
     group.slots.add(slot);
-    this.groupCodes[slot] = group.code;
+    this.groupCodes.set(slot, group.code);
   }
 
   delete(slot: number): void {
-    this.groups[this.groupCodes[slot] ?? 0]?.slots.delete(slot);
+    this.groups[this.groupCodes.values[slot] ?? 0]?.slots.delete(slot);
   }
 
   /** Takes in a change to what the keys stand for, or to the order of the values. */
@@ -77,12 +84,7 @@ export class Facet {
   count(slots: Int32Array | null): Counts {
     const { groups, groupCodes } = this;
     const sizes = scratch(groups.length).fill(0);
-    if (slots) {
-      for (let i = 0; i < slots.length; i++) {
-        const code = groupCodes[slots[i] ?? 0] ?? 0;
-        sizes[code] = (sizes[code] ?? 0) + 1;
-      }
-    }
+    if (slots) tally(slots, groupCodes.values, sizes);
     const counts = this.noCounts();
     for (const group of groups) {
       const size = slots ? (sizes[group.code] ?? 0) : group.slots.size;

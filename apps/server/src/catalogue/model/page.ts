@@ -44,7 +44,11 @@ export function pageJson(model: ReadModel, query: ProductQuery): Buffer {
   const { page, sort } = query;
   const { matched, slots, tiers, variants, range, countsOf } = select(model, query);
   const [from, to] = [(page - 1) * PAGE_SIZE, page * PAGE_SIZE];
-  const order = orderOf(model, sort ?? 'popularity', variants?.lowestPrice ?? model.lowestPrice);
+  const order = orderOf(
+    model,
+    sort ?? 'popularity',
+    variants?.lowestPrice ?? model.lowestPrice.values
+  );
   const products =
     tiers && !sort
       ? rankedByTier(model, tiers, matched, from, to)

@@ -1,5 +1,5 @@
 import type { Sort } from '@kids-store/core';
-import { copyOf, keepOnly, leaveOut, scratch, slotsOf, type Bits } from './bits';
+import { copyOf, isEmpty, keepOnly, leaveOut, scratch, slotsOf, type Bits } from './bits';
 import type { ListedProduct, ReadModel } from './readModel';
 
 /** Products rise by `sign * keys[slot]`, and then by id, so that every process pages alike. */
@@ -9,7 +9,7 @@ interface Order {
 }
 
 export function orderOf(model: ReadModel, sort: Sort, prices: ArrayLike<number>): Order {
-  if (sort === 'popularity') return { keys: model.popularity, sign: -1 };
+  if (sort === 'popularity') return { keys: model.popularity.values, sign: -1 };
   if (sort === 'newest') return { keys: model.createdAt, sign: -1 };
   return { keys: prices, sign: sort === 'priceAsc' ? 1 : -1 };
 }
@@ -45,7 +45,8 @@ class Leaders {
 
   private follows(a: number, b: number): boolean {
     const { keys, sign } = this.order;
-    const { idRank, products } = this.model;
+    const { products } = this.model;
+    const idRank = this.model.idRank.values;
     const lead = sign * ((keys[a] ?? 0) - (keys[b] ?? 0)) || (idRank[a] ?? 0) - (idRank[b] ?? 0);
     return lead === 0 ? (products[a]?.id ?? '') > (products[b]?.id ?? '') : lead > 0;
   }
@@ -93,7 +94,7 @@ export function rankedByTier(
   from: number,
   to: number
 ): ListedProduct[] {
-  const order = orderOf(model, 'popularity', []);
+  const order = orderOf(model, 'popularity', model.lowestPrice.values);
   const left = copyOf(matched);
   const found: ListedProduct[] = [];
   let passed = 0;
@@ -101,8 +102,7 @@ export function rankedByTier(
     const slots = slotsOf(keepOnly(copyOf(left), tier));
     found.push(...ranked(model, order, slots, Math.max(0, from - passed), to - passed));
     passed += slots.length;
-    if (passed >= to) break;
-    leaveOut(left, tier);
+    if (passed >= to || isEmpty(leaveOut(left, tier))) break;
   }
   return found;
 }

@@ -1,4 +1,4 @@
-import { AGE_BANDS, ageBandsOf, GENDERS, type Category, type Kopecks } from '@kids-store/core';
+import { AGE_BANDS, ageBandsOf, GENDERS, type Category } from '@kids-store/core';
 import { TextIndex, type IndexedText } from '../search/textIndex';
 import { collator, compareSizes } from '../sizes';
 import type { ProductRow, PromotionRow, StockRow } from '../sync/rows';
@@ -6,7 +6,7 @@ import { Tree, type CategoryRow } from '../tree';
 import { releaseScratch } from './bits';
 import { Facet, keyOfValues, valuesInKey } from './facet';
 import { Promotions, type KnownPromotion } from './promotions';
-import { Slots, SlotSet } from './slotSet';
+import { Column, Slots, SlotSet } from './slotSet';
 import { NONE, Variants, type Variant } from './variants';
 
 export const FACETS = ['category', 'brand', 'gender', 'age', 'size'] as const;
@@ -50,13 +50,13 @@ export class ReadModel {
 
   // By slot.
   readonly products: (ListedProduct | undefined)[] = [];
-  readonly firstVariant: number[] = [];
-  readonly lowestPrice: Kopecks[] = [];
-  readonly highestPrice: Kopecks[] = [];
-  readonly popularity: number[] = [];
+  readonly firstVariant = new Column();
+  readonly lowestPrice = new Column();
+  readonly highestPrice = new Column();
+  readonly popularity = new Column();
   readonly createdAt: number[] = [];
   /** The start of the id as a number, which settles nearly every tie without reading the id. */
-  readonly idRank: number[] = [];
+  readonly idRank = new Column();
 
   categories(): Category[] {
     releaseScratch();
@@ -124,10 +124,10 @@ export class ReadModel {
     this.byId.set(id, product);
     this.listed.add(slot);
     this.products[slot] = product;
-    this.firstVariant[slot] = first;
-    this.popularity[slot] = row.popularity;
+    this.firstVariant.set(slot, first);
+    this.popularity.set(slot, row.popularity);
     this.createdAt[slot] = row.createdAt;
-    this.idRank[slot] = parseInt(id.slice(0, 7), 16);
+    this.idRank.set(slot, parseInt(id.slice(0, 7), 16));
     this.summarise(slot);
   }
 
@@ -157,8 +157,14 @@ export class ReadModel {
     const product = this.products[slot];
     if (!product) return;
     const prices = product.variants.map((variant) => this.variants.priceOf(variant));
-    this.lowestPrice[slot] = prices.reduce((a, b) => Math.min(a, b));
-    this.highestPrice[slot] = prices.reduce((a, b) => Math.max(a, b));
+    this.lowestPrice.set(
+      slot,
+      prices.reduce((a, b) => Math.min(a, b))
+    );
+    this.highestPrice.set(
+      slot,
+      prices.reduce((a, b) => Math.max(a, b))
+    );
     product.card = null;
   }
 }

@@ -17,7 +17,8 @@ export interface Selection {
   countsOf(name: FacetName): Counts;
 }
 
-function rangeOf({ lowestPrice, highestPrice }: ReadModel, slots: Int32Array): PriceRange {
+function rangeOf(model: ReadModel, slots: Int32Array): PriceRange {
+  const [lowestPrice, highestPrice] = [model.lowestPrice.values, model.highestPrice.values];
   let [min, max] = [NO_PRICE, 0];
   for (let i = 0; i < slots.length; i++) {
     const slot = slots[i] ?? 0;

@@ -77,3 +77,17 @@ export function entryOf<K, V>(map: Map<K, V>, key: K, make: () => V): V {
   if (value === undefined) map.set(key, (value = make()));
   return value;
 }
+
+/** A whole number for each slot, at half the memory of an array, so more of it stays in cache. */
+export class Column {
+  values = new Int32Array(0);
+
+  set(slot: number, value: number): void {
+    if (slot >= this.values.length) {
+      const longer = new Int32Array(Math.ceil((slot + 64) * 1.5));
+      longer.set(this.values);
+      this.values = longer;
+    }
+    this.values[slot] = value;
+  }
+}

@@ -59,7 +59,7 @@ export class VariantFilter {
   }
 
   passes(slot: number): boolean {
-    const price = this.model.variants.price[slot] ?? 0;
+    const price = this.model.variants.price.values[slot] ?? 0;
     return price >= this.min && price <= this.max && hasBit(this.allowed, slot);
   }
 
@@ -69,8 +69,7 @@ export class VariantFilter {
    */
   keep(slots: Int32Array): { kept: Bits; range: PriceRange } {
     const { allowed, min, max, lowestPrice } = this;
-    const { firstVariant, variants } = this.model;
-    const { price: prices, next } = variants;
+    const { firstVariant, next, prices } = this.columns();
     const kept = noBits(this.model.slots.count);
     const range = { min: NO_PRICE, max: 0 };
     for (let i = 0; i < slots.length; i++) {
@@ -92,8 +91,8 @@ export class VariantFilter {
   /** How many of the products in `slots` would pass with each size alone. */
   countSizes(slots: Int32Array): Counts {
     const { inAnySize, min, max } = this;
-    const { firstVariant, variants, facets } = this.model;
-    const { price: prices, next, sizeCode } = variants;
+    const { firstVariant, next, prices, sizeCode } = this.columns();
+    const { facets } = this.model;
     const counts = facets.size.noCounts();
     // Two variants of a product may share a size.
     const lastCounted = facets.size.noCounts().fill(NONE);
@@ -109,5 +108,15 @@ export class VariantFilter {
       }
     }
     return counts;
+  }
+
+  private columns() {
+    const { firstVariant, variants } = this.model;
+    return {
+      firstVariant: firstVariant.values,
+      next: variants.next.values,
+      prices: variants.price.values,
+      sizeCode: variants.sizeCode.values,
+    };
   }
 }

@@ -2,7 +2,7 @@ import { crossedOutPrice, effectivePrice, type Kopecks } from '@kids-store/core'
 import type { VariantRow } from '../sync/rows';
 import { hasBit, releaseScratch } from './bits';
 import type { Promotions } from './promotions';
-import { entryOf, Slots, SlotSet, unionOf } from './slotSet';
+import { Column, entryOf, Slots, SlotSet, unionOf } from './slotSet';
 
 export interface Variant {
   id: string;
@@ -21,10 +21,10 @@ export class Variants {
   readonly slots = new Slots();
   readonly byId = new Map<string, Variant>();
   /** The effective price. */
-  readonly price: Kopecks[] = [];
-  readonly sizeCode: number[] = [];
+  readonly price = new Column();
+  readonly sizeCode = new Column();
   /** The slot of the same product's next variant. */
-  readonly next: number[] = [];
+  readonly next = new Column();
   readonly onSale = new SlotSet();
   readonly inStock = new SlotSet();
   readonly bySize = new Map<string, SlotSet>();
@@ -37,8 +37,8 @@ export class Variants {
     const { id, size, price: basePrice, oldPrice } = row;
     const variant = { id, slot: this.slots.take(), productSlot, size, basePrice, oldPrice };
     this.byId.set(id, variant);
-    this.sizeCode[variant.slot] = sizeCode;
-    this.next[variant.slot] = next;
+    this.sizeCode.set(variant.slot, sizeCode);
+    this.next.set(variant.slot, next);
     if (size) entryOf(this.bySize, size, () => new SlotSet()).add(variant.slot);
     this.stock(variant, row.storeIds);
     this.reprice(variant);
@@ -59,12 +59,12 @@ export class Variants {
     const { id, slot, basePrice } = variant;
     for (const promotion of this.promotions.of(id)) promotion.slots.add(slot);
     const percent = this.promotions.bestFor(id)?.discountPercent ?? null;
-    this.price[slot] = effectivePrice(basePrice, percent);
+    this.price.set(slot, effectivePrice(basePrice, percent));
     this.onSale.toggle(slot, this.crossedOut(variant) !== null);
   }
 
   priceOf({ slot }: Variant): Kopecks {
-    return this.price[slot] ?? 0;
+    return this.price.values[slot] ?? 0;
   }
 
   crossedOut(variant: Variant): Kopecks | null {

@@ -30,10 +30,9 @@ function readWord(index: TextIndex, word: string, unfinished: boolean, typos: bo
   if (!known || word.length >= ALWAYS_BY_SOUND_FROM) {
     const spellings = spellingsBySound(vocabulary, word);
     // A borrowed name takes Russian endings: памперсы.
-    if (!known && own !== word && own.length >= ALWAYS_BY_SOUND_FROM) {
-      spellings.push(...spellingsBySound(vocabulary, own));
-    }
-    const whole = spellings.filter((spelling) => vocabulary.has(spelling));
+    const inflected = !known && own !== word && own.length >= ALWAYS_BY_SOUND_FROM;
+    const ofStem = inflected ? spellingsBySound(vocabulary, own) : [];
+    const whole = [...spellings, ...ofStem].filter((spelling) => vocabulary.has(spelling));
     const begun = unfinished && !known && whole.length + found.length === 0;
     found.push(...(begun ? spellings.flatMap((start) => vocabulary.startingWith(start)) : whole));
   }
@@ -44,7 +43,8 @@ function readWord(index: TextIndex, word: string, unfinished: boolean, typos: bo
 /** Reads each word of a query but the fillers, which count only when there is nothing else. */
 export function readingsOf(index: TextIndex, typed: string, latitude: Latitude): Reading[] {
   const all = wordsOf(typed).slice(0, MOST_WORDS);
-  const meaningful = all.filter((word) => !isFiller(word));
+  const beingTyped = latitude.unfinished === 'last' ? all.length - 1 : -1;
+  const meaningful = all.filter((word, i) => i === beingTyped || !isFiller(word));
   return (meaningful.length > 0 ? meaningful : all).map((word) => {
     const whole = index.vocabulary.has(word) && !isFiller(word);
     const unfinished =

@@ -4,13 +4,13 @@ import { isCyrillic, isLatin } from './words';
 
 /** Latin letters, and the ways that Russians write their sound. `-` is silence. */
 const SOUNDS = `
-  a:а,э,е,ей,эй,я b:б c:к,с,ц d:д e:е,э,и,- f:ф g:г,дж,ж h:х,г,- i:и,ай,й,ы j:дж,ж,й,дз,х k:к l:л,ль
+  a:а,э,е,ей,эй,я b:б c:к d:д e:е,э,и,- f:ф g:г,дж,ж h:х,г,- i:и,ай,й,ы j:дж,ж,й,дз,х k:к l:л,ль
   m:м n:н,нь o:о,оу p:п q:к r:р s:с,з t:т,ть u:у,ю,а,ью v:в w:в,у x:кс,з y:и,й,ай,ы z:з,ц,с
   ai:ей,эй,е,э ay:ей,эй,и au:о,ау aw:о,ау,оу ea:и,е ee:и ei:ай,ей ey:и,ей eu:ой ew:ью,ю
   ie:и,е,ай igh:ай oa:о,оу oo:у ou:у,ау,а ow:оу,ау,о ue:у,ю ui:у,ю,и ia:я,ия ja:я,дзя ju:ю
   ya:я yu:ю yo:е,йо ye:е iy:ий ir:ер ur:ер ar:ор or:ер le:л,ель
   ch:ч,ш,к,х cch:к,ч ck:к kh:х kn:н ph:ф qu:кв,к sch:ш,щ,ск sh:ш shch:щ tch:ч th:т,с,з,ф
-  ts:ц tz:ц wh:в,у zh:ж tion:шн,шен ture:чер`;
+  ce:с,се,це,си ci:си,ци,сай cy:си,ци,сай ts:ц tz:ц wh:в,у zh:ж tion:шн,шен ture:чер`;
 
 const PAIRS = SOUNDS.trim()
   .split(/\s+/)

@@ -10,6 +10,7 @@ const MOST = { phrase: 6, category: 3, brand: 3 };
 
 /** Phrases are taken from the titles of this many best matches. */
 const TITLES_READ = 40;
+const LONGEST_LEAD_IN = 4;
 
 const stemsOf = (text: string) => [...wordsOf(text), ...joinedWordsOf(text)].map(stemOf);
 
@@ -24,16 +25,22 @@ function holdsAll(text: string, readings: Reading[]): boolean {
 function phrasesOf({ title, brand }: ListedProduct, readings: Reading[]): string[] {
   const parts = title.split(/\s+/);
   const stems = parts.map(stemsOf);
-  const places = readings.map((reading) => stems.findIndex((part) => holds(part, reading)));
+  const places: number[] = [];
+  for (const reading of readings) {
+    const holding = stems.flatMap((part, i) => (holds(part, reading) ? i : []));
+    places.push(holding.find((place) => !places.includes(place)) ?? holding[0] ?? -1);
+  }
   const inTitle = places.filter((place) => place >= 0);
   const elsewhere = readings.filter((_, i) => places[i] === -1);
   if (inTitle.length === 0 || !holdsAll(brand ?? '', elsewhere)) return [];
 
   const [first, last] = [Math.min(...inTitle), Math.max(...inTitle)];
+  // A Russian noun inside a title is often inflected by the words before it: набор пустышек.
+  const start = first < LONGEST_LEAD_IN && /^[а-яё]/.test(parts[first] ?? '') ? 0 : first;
   const further = parts.findIndex((part, i) => i > last && !wordsOf(part).every(isFiller));
   const ends = /^\p{L}/u.test(parts[further] ?? '') ? [last, further] : [last];
   return ends.map((end) =>
-    [...parts.slice(first, end + 1), ...(elsewhere.length > 0 ? [brand] : [])]
+    [...parts.slice(start, end + 1), ...(elsewhere.length > 0 ? [brand] : [])]
       .join(' ')
       .toLowerCase()
       .replace(/[«»"“”()]|[,.;:!]+(?= |$)/g, '')
