@@ -16,6 +16,7 @@ const GOODS = {
   rug: ['Коврик', { description: 'Легко стирается.' }],
   cars: ['Трек Hot Wheels', {}],
   rattle: ['Погремушка Fisher-Price', {}],
+  mouse: ['Фигурка Mickey', {}],
   mask: ['Маска карнавальная', {}],
   toy: ['Мягкая игрушка Котёнок', {}],
   pencilCase: ['Пенал школьный', {}],
@@ -88,6 +89,7 @@ test.each([
   ['памперсы', 'pampers'],
   ['пампе', 'pampers'],
   ['кукла барби', 'barbie'],
+  ['микки', 'mouse'],
   ['хаггис', 'huggies'],
   ['хот вилс', 'cars'],
   ['фишер прайс', 'rattle'],
@@ -119,6 +121,8 @@ test('suggestions are phrases, categories and brands, and each finds something',
   expect(found.at(-1)).toMatchObject({ text: 'Куклы и пупсы', kind: 'category' });
   for (const { text } of found) expect((await listOf(shop, { q: text })).total).toBeGreaterThan(0);
   expect(await suggestions('хагг')).toEqual([{ text: 'Huggies', kind: 'brand' }]);
+  expect((await suggestions('самокат с'))[0].text).toContain('складной');
+  expect(found).toContainEqual({ text: 'коляска для кукол', kind: 'phrase' });
   expect(await suggestions('')).toEqual([]);
 });
 
