@@ -68,7 +68,7 @@ function valuesOf(schema, known) {
     schema.anyOf ??
     schema.oneOf ??
     (Array.isArray(schema.type) && schema.type.map((type) => ({ ...schema, type })));
-  if (choices) return fc.oneof(...choices.map((choice) => valuesOf(choice, known)));
+  if (choices?.length) return fc.oneof(...choices.map((choice) => valuesOf(choice, known)));
   if (schema.enum) return fc.constantFrom(...schema.enum);
   if (schema.format === 'uuid') return fc.constantFrom(...known.ids);
   if (schema.format === 'date') return fc.constantFrom('2020-02-29', '2027-03-01');

@@ -7,7 +7,10 @@ export interface Table {
   columns: string[];
 }
 
-/** The shop's tables, read from the database so that a new one needs no mention here. */
+/**
+ * The shop's tables, read from the database so that a new one needs no mention here. Those that
+ * hold transaction ids, such as the read model's log, mean nothing on another server and are left out.
+ */
 export async function tablesOf(tx: Tx): Promise<Table[]> {
   const { rows } = await sql<Table>`
     select oid::regclass::text as name, array(
@@ -18,6 +21,7 @@ export async function tablesOf(tx: Tx): Promise<Table[]> {
     from pg_class
     where relkind = 'r' and relnamespace = current_schema()::regnamespace
       and relname not like 'kysely_migration%'
+      and oid not in (select attrelid from pg_attribute where atttypid = 'xid8'::regtype)
     order by 1`.execute(tx);
   return rows;
 }
