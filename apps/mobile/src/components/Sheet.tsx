@@ -55,6 +55,8 @@ export function Sheet({ ref, label, onClosed, children }: Props) {
       aria-label={label}
       onRequestClose={() => ref.current?.close()}>
       <KeyboardAvoidingView behavior="padding" style={COLUMN}>
+        {/* Takes a browser's first focus, which would scroll the sheet while it is still sliding in. */}
+        <View tabIndex={-1} />
         <GestureHandlerRootView>
           <BottomSheet
             ref={ref}

@@ -33,7 +33,7 @@ export const catalogue = {
   addToCart: 'В корзину',
   quickAdd: 'Добавить',
   chooseSize: 'Выбрать размер',
-  goToCart: 'Перейти в корзину',
+  goToCart: 'Открыть корзину',
   inCart: 'Добавлено · {{sum}}',
   soldOut: 'Нет в наличии',
   onlyLeft: 'Осталось {{qty}} шт.',

@@ -1,5 +1,4 @@
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import Flame from 'lucide-react-native/icons/flame';
 import Heart from 'lucide-react-native/icons/heart';
 import Package from 'lucide-react-native/icons/package';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -12,7 +11,6 @@ import { push } from '~/navigation/navigator';
 
 const SHORTCUTS = [
   ['promotions.shortcut', BadgePercent, () => push('Promotions')],
-  ['catalogue.popular', Flame, () => push('ProductList')],
   ['catalogue.newIn', Sparkles, () => push('ProductList', { sort: 'newest' })],
   ['catalogue.favourites', Heart, () => push('Favourites')],
   ['catalogue.myOrders', Package, () => push('Orders')],
@@ -21,9 +19,9 @@ const SHORTCUTS = [
 export function Shortcuts() {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap justify-between gap-y-2 px-4 pb-4 pt-1">
+    <View className="flex-row flex-wrap gap-y-2 px-2 pb-4 pt-1">
       {SHORTCUTS.map(([label, icon, open], i) => (
-        <Touchable key={label} onPress={open} className="items-center gap-1.5">
+        <Touchable key={label} onPress={open} className="min-w-16 grow items-center gap-1.5">
           <View
             className={`size-[52px] items-center justify-center rounded-full ${i === 0 ? 'bg-yellow' : 'bg-white'}`}>
             <Icon icon={icon} colour={i === 0 ? 'navy' : 'brand'} size={26} />

@@ -1,24 +1,25 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Loaded } from '~/components/Loaded';
 import { Price } from '~/components/Price';
 import { DiscountPill } from '~/components/product/DiscountPill';
-import { Heart } from '~/components/product/Heart';
 import { ProductShelf } from '~/components/product/ProductShelf';
 import { Bone, Skeleton } from '~/components/Skeleton';
 import { Heading } from '~/components/Text';
 import { Screen } from '~/layouts/Screen';
-import { BackButton, TitleBar } from '~/layouts/TitleBar';
+import { TitleBar } from '~/layouts/TitleBar';
 import type { ScreenProps } from '~/navigation/types';
 import { About } from './About';
 import { BuyBar } from './BuyBar';
 import { Details } from './Details';
 import { Gallery } from './Gallery';
+import { TopBar } from './TopBar';
 import { useProduct } from './useProduct';
 
 const LONG_TITLE = 60;
+const PHOTO_SCROLL = 160;
 
 function Bones({ photo }: { photo?: boolean }) {
   return (
@@ -36,6 +37,7 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
   const { top } = useSafeAreaInsets();
   const { id } = route.params;
   const { query, variant, choose, card } = useProduct(id);
+  const [pastPhoto, setPastPhoto] = useState(false);
   const product = query.data;
   // The row of other products is below the fold, so the rest is drawn first.
   const categoryId = useDeferredValue(product?.categoryId);
@@ -54,7 +56,10 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
   return (
     <Screen footer={product && variant && <BuyBar product={product} variant={variant} />}>
       <View className="flex-1" style={{ marginTop: top }}>
-        <ScrollView contentContainerClassName="pb-4">
+        <ScrollView
+          contentContainerClassName="pb-4"
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) => setPastPhoto(nativeEvent.contentOffset.y > PHOTO_SCROLL)}>
           <Gallery imageKeys={product?.imageKeys ?? [card?.imageKey ?? null]} />
           <View className="-mt-6 gap-4 rounded-t-sheet bg-surface px-4 pb-3 pt-5">
             <View className="gap-2">
@@ -83,12 +88,7 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
             />
           )}
         </ScrollView>
-        <View className="absolute left-3.5 top-2">
-          <BackButton kind="raised" />
-        </View>
-        <View className="absolute right-3.5 top-2">
-          <Heart productId={id} />
-        </View>
+        <TopBar productId={id} title={pastPhoto ? title : undefined} />
       </View>
     </Screen>
   );

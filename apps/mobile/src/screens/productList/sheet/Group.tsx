@@ -18,7 +18,9 @@ const MORE = 40;
 export function useFolded<T>(options: T[], first: number, isChosen: (option: T) => boolean) {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(first);
-  const shown = options.filter((option, i) => i < limit || isChosen(option));
+  const shown = options.filter(
+    (option, i) => i < limit || options.length <= limit + 2 || isChosen(option)
+  );
   const left = options.length - shown.length;
   const more = left > 0 && (
     <Touchable onPress={() => setLimit(limit + MORE)} className="justify-center self-start">
