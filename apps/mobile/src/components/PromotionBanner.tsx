@@ -42,7 +42,7 @@ export function PromotionBanner({ promotion }: { promotion: Promotion }) {
           />
           <LinearGradient
             colors={[`${navy}B8`, `${navy}9E`, `${navy}00`]}
-            locations={[0, 0.45, 0.75]}
+            locations={[0, 0.5, 0.72]}
             start={LEFT}
             end={RIGHT}
             style={COVER}
@@ -51,7 +51,7 @@ export function PromotionBanner({ promotion }: { promotion: Promotion }) {
       ) : (
         <Doodles />
       )}
-      <View className={`grow justify-between gap-2 p-4 ${pictured ? 'w-3/5 pr-0' : ''}`}>
+      <View className={`grow justify-between gap-2 p-4 ${pictured ? 'w-[56%] pr-0' : ''}`}>
         <Pill
           kind="yellow"
           label={discountPercent ? `−${discountPercent}%` : t('promotions.lowPrices')}
