@@ -4,7 +4,7 @@ import { closeApp, openTab, press, renderApp, server, type } from './support/app
 
 async function addFromCatalogue(category, title) {
   await openTab('Catalogue');
-  await press(new RegExp(`^${category}.*\\d`));
+  await press(category);
   await press(new RegExp(title), 'link');
   await press(/^Add to cart/);
   await press('Back');

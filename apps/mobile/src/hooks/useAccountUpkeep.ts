@@ -6,7 +6,7 @@ import { profileQuery } from '~/api/account';
 import { bonusCardQuery, renewCard } from '~/api/bonus';
 import { reload } from '~/api/queries';
 import { queryClient } from '~/api/queryClient';
-import { keepCard, useKeptCard } from '~/store/bonusCard';
+import { keepCard, useKeptCard, wantNewCode } from '~/store/bonusCard';
 import { updateUser, useSession } from '~/store/session';
 
 const followProfile = () =>
@@ -30,6 +30,7 @@ export function useAccountUpkeep(): void {
   const userId = useSession(({ user }) => user?.id);
   useEffect(() => {
     if (!userId) return;
+    wantNewCode();
     const stops = [followProfile(), followCard()];
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') void renewCard();

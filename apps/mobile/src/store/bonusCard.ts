@@ -10,7 +10,7 @@ export const useKeptCard = persistedStore<{ card: KeptCard | null }>('bonusCard'
 
 export const useBalance = () => useKeptCard(({ card }) => card?.balance);
 
-let codeWanted = true;
+let codeWanted = false;
 
 /** Lets the next reply replace the code on screen. */
 export function wantNewCode(): void {

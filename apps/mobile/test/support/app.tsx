@@ -40,6 +40,8 @@ export async function renderApp({ path = '', as = '' } = {}) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `kidsstore://${path}` : null);
   render(<App />);
   mounted = true;
+  // The first wait reads the disk and mounts the screens, and the second answers their requests.
+  await wait();
   await wait(200);
 }
 
