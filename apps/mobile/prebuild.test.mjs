@@ -32,8 +32,8 @@ function prebuild(t, { files = {}, settings = {} } = {}) {
   for (const name of SOURCES) cpSync(join(APP, name), join(cwd, name), { recursive: true });
   for (const [name, text] of Object.entries(files)) writeFileSync(join(cwd, name), text);
   symlinkSync(MODULES, join(cwd, 'node_modules'), 'junction');
-  const { PATH, HOME } = process.env;
-  const env = { PATH, HOME, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings };
+  const inherited = { PATH: process.env.PATH, HOME: process.env.HOME };
+  const env = { ...inherited, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings };
   const run = (script, ...args) =>
     execFileSync(process.execPath, [join(MODULES, script), ...args], {
       cwd,
