@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/lib/chromium.js';
 
 export default defineConfig({
-  testDir: 'e2e',
+  projects: [
+    { name: 'app', testDir: 'e2e', testIgnore: 'installed/**' },
+    { name: 'installed', testDir: 'e2e/installed', timeout: 1_200_000, workers: 1 },
+  ],
   testMatch: '*.test.ts',
   fullyParallel: true,
   workers: 2,

@@ -9,4 +9,4 @@ ensureChromium();
 
 run('vitest', ['run']);
 run('jest', [], { cwd: MOBILE });
-run('playwright', ['test']);
+run('playwright', ['test', '--project', 'app']);

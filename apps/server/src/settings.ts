@@ -28,6 +28,8 @@ const isNetwork = (value: string) =>
   isIP(value) > 0 ||
   (z.union([z.cidrv4(), z.cidrv6()]).safeParse(value).success && !value.endsWith('/0'));
 
+const isClientId = (value: string) => /^[\w.-]+$/.test(value);
+
 const isOrigin = (value: string) => URL.canParse(value) && new URL(value).origin === value;
 
 const RATE_RULE = 'Must be a number from 0 to 0.1, such as 0.03';
@@ -42,10 +44,8 @@ const environment = z.object({
     .string()
     .regex(/^[!-~]+$/, 'Must be Latin letters, digits and signs, with no spaces')
     .optional(),
-  GOOGLE_CLIENT_IDS: list(
-    (id) => /^[\w.-]+$/.test(id),
-    'Must be OAuth client ids, set apart by commas'
-  ),
+  GOOGLE_CLIENT_IDS: list(isClientId, 'Must be OAuth client ids, set apart by commas'),
+  GOOGLE_WEB_CLIENT_ID: z.string().refine(isClientId, 'Must be an OAuth client id').optional(),
   GOOGLE_KEYS_URL: z
     .url({ protocol: /^https?$/, error: 'Must be an https address' })
     .default(GOOGLE_KEYS_URL),
@@ -86,7 +86,8 @@ export function readSettings(mode: Mode, env: NodeJS.ProcessEnv) {
   return {
     mode,
     adminTokenHash: values.ADMIN_TOKEN && hashToken(values.ADMIN_TOKEN),
-    googleClientIds: values.GOOGLE_CLIENT_IDS,
+    googleClientIds: values.GOOGLE_CLIENT_IDS.concat(values.GOOGLE_WEB_CLIENT_ID ?? []),
+    googleWebClientId: values.GOOGLE_WEB_CLIENT_ID,
     googleKeysUrl: values.GOOGLE_KEYS_URL,
     trustedProxies: values.TRUSTED_PROXIES,
     corsOrigins: values.CORS_ORIGINS,

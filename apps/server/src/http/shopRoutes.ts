@@ -14,6 +14,7 @@ export const shopRoutes: Routes = (serve, { db, settings }) => {
   serve(getShopInfo, () => ({
     timeZone: settings.timeZone,
     signIn: settings.mode === 'demo' ? ('standIn' as const) : ('google' as const),
+    googleWebClientId: settings.googleWebClientId,
   }));
 
   serve(checkBooks, async () => ({ items: await reconcile(db) }));

@@ -12,6 +12,7 @@ test('Google tokens are checked against a key set that fails and rotates', async
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const env = {
     GOOGLE_CLIENT_IDS: 'app',
+    GOOGLE_WEB_CLIENT_ID: 'web',
     GOOGLE_KEYS_URL: `http://127.0.0.1:${server.address().port}`,
   };
   const shop = await startShop({ mode: 'serve', env });
@@ -37,6 +38,8 @@ test('Google tokens are checked against a key set that fails and rotates', async
   await publish('a');
   expect((await signIn('a')).body.user.email).toBeNull();
   expect((await signIn('a', { sub: '2', email_verified: true })).body.user.email).toBe(usual.email);
+  expect((await shop.guest.get('/shop')).body.googleWebClientId).toBe('web');
+  expect((await signIn('a', { aud: 'web' })).status).toBe(200);
   for (const bad of [{ iss: 'other' }, { aud: 'other' }, { exp: 1 }])
     expect((await signIn('a', bad)).status).toBe(401);
   expect([(await post('user:x')).status, (await signIn('b')).status]).toEqual([401, 401]);

@@ -6,8 +6,8 @@ export async function seed(shop, products, lang = 'en', onProgress = () => {}) {
   await shop.catalogue.catchUp();
 }
 
-export async function startDemo(products, lang = 'en') {
-  const shop = await startShop();
+export async function startDemo(products, lang = 'en', options = {}) {
+  const shop = await startShop(options);
   await seed(shop, products, lang);
   return shop;
 }

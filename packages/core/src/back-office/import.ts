@@ -25,7 +25,9 @@ export const FILE_FIELDS = [
 export type FileField = (typeof FILE_FIELDS)[number];
 
 /** On when it is given with no value, as in `?dryRun`. */
-const option = z.union([z.literal('').transform(() => true), queryFlag]).optional();
+const option = z
+  .preprocess((value: boolean | string) => value === '' || value, queryFlag)
+  .optional();
 
 const columnChoice = text(300).regex(
   new RegExp(`^(${FILE_FIELDS.join('|')}):.`),

@@ -4,6 +4,7 @@ import { defineRoute } from './route';
 export const shopInfo = z.object({
   timeZone: z.string(),
   signIn: z.enum(['google', 'standIn']),
+  googleWebClientId: z.string().optional().describe('The OAuth client that the web build uses'),
 });
 export type ShopInfo = z.infer<typeof shopInfo>;
 
