@@ -1,15 +1,12 @@
-import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '~/components/Button';
 import { Dialog } from '~/components/Dialog';
-import { Icon } from '~/components/Icon';
 import { LinkRow } from '~/components/LinkRow';
-import { Text } from '~/components/Text';
-import { Touchable } from '~/components/Touchable';
 import type { Language } from '~/localization/i18n';
+import { OptionRow } from '~/screens/productList/OptionRow';
 import { useLanguageChoice } from '~/store/language';
 
 /** Each language is named in itself, so that it can be found from the other. */
@@ -36,21 +33,19 @@ export function LanguageRow() {
         <Dialog title={title} onClose={close}>
           <View role="radiogroup" aria-label={title}>
             {CHOICES.map((language) => (
-              <Touchable
+              <OptionRow
                 key={language}
                 role="radio"
-                aria-checked={language === chosen}
+                label={nameOf(language)}
+                on={language === chosen}
                 onPress={() => {
                   useLanguageChoice.setState({ language });
                   close();
                 }}
-                className="flex-row items-center justify-between border-b border-line py-3">
-                <Text weight={language === chosen ? 'bold' : 'regular'}>{nameOf(language)}</Text>
-                {language === chosen && <Icon icon={Check} colour="accent" />}
-              </Touchable>
+              />
             ))}
           </View>
-          <Button kind="quiet" label={t('common.close')} onPress={close} />
+          <Button kind="soft" label={t('common.close')} onPress={close} />
         </Dialog>
       )}
     </>
