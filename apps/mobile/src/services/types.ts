@@ -14,7 +14,7 @@ export interface TokenStorage {
 }
 
 export interface GoogleSignIn {
-  clientId(shop: ShopInfo & { googleWebClientId?: string | null }): string | null | undefined;
+  clientId(shop: ShopInfo): string | null | undefined;
   /** Null when the shopper cancels. */
   askForIdToken(clientId: string): Promise<string | null>;
 }
