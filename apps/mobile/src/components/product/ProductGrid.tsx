@@ -31,14 +31,15 @@ interface Props {
   ref?: Ref<FlashListRef<ProductCard>>;
 }
 
-function GridBones({ count }: { count: number }) {
+function GridBones({ count, pulsing = true }: { count: number; pulsing?: boolean }) {
   const width = useTileWidth();
+  const Frame = pulsing ? Skeleton : View;
   return (
-    <Skeleton className="flex-row flex-wrap gap-3 px-4 py-1.5">
+    <Frame className="flex-row flex-wrap gap-3 px-4 py-1.5">
       {Array.from({ length: count }, (_, i) => (
         <TileBone key={i} width={width} />
       ))}
-    </Skeleton>
+    </Frame>
   );
 }
 
@@ -64,7 +65,8 @@ export function ProductGrid({ query, cards, header, empty, sizes, ref }: Props) 
     query.isFetchNextPageError && !query.isFetching ? (
       <Button kind="soft" label={t('catalogue.loadMore')} onPress={loadMore} className="m-4" />
     ) : (
-      <GridBones count={2} />
+      // The footer is mounted all the time, and a pulse there would cost every frame.
+      <GridBones count={2} pulsing={false} />
     );
 
   return (
