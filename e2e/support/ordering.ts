@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { ok } from '../../apps/server/test/support/client';
 import { ADDRESS } from '../../apps/server/test/support/fixtures';
-import { button, openTab } from './app';
+import { button, openTab, signIn } from './app';
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
@@ -38,3 +39,24 @@ export async function placeOrder(page) {
   await button(page, 'Place order').click();
   return (await confirmation(page).textContent()).split(' ')[1];
 }
+
+/** Sets the account's cart on the server, from `[variant, qty]` pairs. */
+export const keepCart = (shopper, ...pairs) =>
+  ok(shopper.put('/cart', { lines: pairs.map(([{ id }, qty]) => ({ variantId: id, qty })) }));
+
+/** The account's cart on the server, as quantities by variant id. */
+export async function serverCart(shopper) {
+  const { lines } = await ok(shopper.get('/cart'));
+  return Object.fromEntries(lines.map((line) => [line.variantId, line.qty]));
+}
+
+export const ordersOf = async (shopper) => (await ok(shopper.get('/orders'))).items;
+
+/** Signs in with these `[variant, qty]` pairs in the cart, and opens Checkout. */
+export async function checkOut(page, shopper, ...pairs) {
+  await keepCart(shopper, ...pairs);
+  await signIn(page, 'cart');
+  await openCheckout(page);
+}
+
+export const radio = (page, name) => page.getByRole('radio', { name });
