@@ -233,7 +233,12 @@ test('the draft survives going back, an expired session and a restart', async ({
   await openCheckout(page);
   await expect(field(page, 'Street')).toHaveValue('Sadovaya');
 
-  shop.clock.advance(400 * 86_400_000);
+  // The session ends under the order itself, so no earlier call can meet the 401 first.
+  const expire = (route) => {
+    shop.clock.advance(400 * 86_400_000);
+    return route.continue();
+  };
+  await page.route('**/orders', expire, { times: 1 });
   await button(page, 'Place order').click();
   await googleButton(page).click();
   await placeOrder(page);

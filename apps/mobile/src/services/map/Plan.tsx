@@ -47,7 +47,8 @@ const LabelledPin = memo(function LabelledPin({ id, label, onMark, ...face }: Pi
             size="caption"
             weight="semibold"
             tone={face.selected ? 'white' : 'ink'}
-            numberOfLines={1}
+            numberOfLines={2}
+            className="text-center"
             maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
