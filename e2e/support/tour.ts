@@ -1,10 +1,14 @@
 import { expect } from '@playwright/test';
-import { en } from '../../apps/mobile/src/localization/en';
-import { ru } from '../../apps/mobile/src/localization/ru';
+import { createRequire } from 'node:module';
 import { WEB_FOLDER } from '../../apps/server/src/paths';
 import { startDemo } from '../../apps/server/test/demo/demoShop';
 import { ok } from '../../apps/server/test/support/client';
 import { button, googleButton } from './app';
+
+// The app's package is CommonJS.
+const load = createRequire(import.meta.url);
+const { en } = load('../../apps/mobile/src/localization/en/index.ts');
+const { ru } = load('../../apps/mobile/src/localization/ru/index.ts');
 
 const ADDRESSES = {
   en: { city: 'Moscow', street: 'Leninsky Prospekt', house: '32', flat: '118' },
