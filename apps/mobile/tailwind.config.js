@@ -10,6 +10,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles colour placeholders with this.
+      gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(Object.keys(palette.light).map((name) => [name, `var(--${name})`])),
     },
     borderRadius: {

@@ -26,7 +26,7 @@ export function SearchField({ label, className = '', ...rest }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 text-[16px] text-ink placeholder:text-muted web:outline-none"
+        className="min-h-12 min-w-0 flex-1 text-[16px] text-ink web:outline-none"
         {...rest}
       />
       {rest.value !== '' && (
