@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { badInput, ShopError } from '../errors';
 
 const MAX_NESTING = 32;
@@ -38,3 +38,13 @@ export function parseBodies(app: FastifyInstance): void {
     );
   });
 }
+
+/** In this scope bodies are files. They are told apart by content, whatever type they are sent as. */
+export function takeFiles(app: FastifyInstance): void {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => done(null, bytes));
+}
+
+/** The file sent to a route under `takeFiles`. No body is an empty file. */
+export const sentFile = ({ request: { body } }: FastifyReply): Buffer =>
+  Buffer.isBuffer(body) ? body : Buffer.of();

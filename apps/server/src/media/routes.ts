@@ -2,6 +2,7 @@ import { getImage } from '@kids-store/core';
 import { MAX_IMAGE_MB, uploadImage } from '@kids-store/core/back-office/catalogue';
 import { LRUCache } from 'lru-cache';
 import { notFound } from '../errors';
+import { sentFile, takeFiles } from '../http/bodies';
 import type { Routes } from '../http/serve';
 import { renderImage, storeImage } from './images';
 
@@ -24,17 +25,10 @@ const imageRoutes: Routes = (serve, { db }, app) => {
     return bytes;
   });
 
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => done(null, bytes));
-
-  serve(
-    uploadImage,
-    async ({ reply }) => {
-      const { body } = reply.request;
-      return { key: await storeImage(db, Buffer.isBuffer(body) ? body : Buffer.of()) };
-    },
-    { bodyLimit: MAX_IMAGE_MB * MB }
-  );
+  takeFiles(app);
+  serve(uploadImage, async ({ reply }) => ({ key: await storeImage(db, sentFile(reply)) }), {
+    bodyLimit: MAX_IMAGE_MB * MB,
+  });
 };
 
 export const mediaRoutes: Routes[] = [imageRoutes];
