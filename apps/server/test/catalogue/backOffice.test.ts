@@ -118,6 +118,22 @@ describe('products', () => {
     expect(await ok(admin.get(`/admin/variants/${variant.id}`))).toEqual({ ...variant, ...edit });
   });
 
+  test('a product that was read is sent back with edits to it and its variants', async () => {
+    const { id } = await shop.product({ variants: [{ size: 'S' }, { size: 'M' }] });
+    const path = `/admin/products/${id}`;
+    const product = await ok(admin.get(path));
+    const [small, medium] = product.variants;
+    const edited = { ...product, title: 'Coat', variants: [{ ...small, price: 5 }, medium] };
+    expect(await ok(admin.patch(path, edited))).toEqual(edited);
+
+    const [foreign] = (await shop.product()).variants;
+    const refused = (second) =>
+      refusedFields(admin.patch(path, { title: 'Lost', variants: [small, second] }));
+    expect(await refused(foreign)).toEqual(['variants.1.id']);
+    expect(await refused({ id: medium.id, sku: foreign.sku })).toEqual(['variants.1.sku']);
+    expect(await ok(admin.get(path))).toEqual(edited);
+  });
+
   test('a variant is added, and found by its SKU', async () => {
     const { id } = await shop.product({ variants: [{ active: false }] });
     const add = () => admin.post(`/admin/products/${id}/variants`, { sku: 'MORE', price: 5 });

@@ -7,6 +7,7 @@ import { toBasisPoints, toRate } from '../rules/money';
 export const MAX_CATEGORY_LEVELS = 3;
 export const MAX_IMAGE_MB = 20;
 export const MAX_IMAGE_MEGAPIXELS = 50;
+const MAX_VARIANTS_SENT = 500;
 
 /** Text that may be left out. Empty counts as none. */
 const optionalText = (max: number) =>
@@ -40,6 +41,9 @@ const variantFields = z.object({
   active: z.boolean().nullish(),
 });
 export type VariantFields = z.infer<typeof variantFields>;
+
+const variantEdit = variantFields.partial().extend({ id });
+export type VariantEdit = z.infer<typeof variantEdit>;
 
 const productFields = z.object({
   categoryId: id,
@@ -116,17 +120,21 @@ export const createProduct = defineRoute({
   ...post,
   path: '/admin/products',
   summary: 'Add a product with its variants, which come back in the order sent',
-  body: productFields.extend({ variants: z.array(variantFields).max(500) }),
+  body: productFields.extend({ variants: z.array(variantFields).max(MAX_VARIANTS_SENT) }),
   reply: storedProduct,
 });
 
 export const editProduct = defineRoute({
   ...patch,
   path: '/admin/products/:id',
-  summary: "Edit a product's own fields",
-  body: productFields
-    .partial()
-    .extend({ variants: z.never('Edit variants at /admin/variants/:id').optional() }),
+  summary: 'Edit a product and any of its variants, all or nothing',
+  body: productFields.partial().extend({
+    variants: z
+      .array(variantEdit)
+      .max(MAX_VARIANTS_SENT)
+      .nullish()
+      .describe('Those left out stay as they are'),
+  }),
   reply: storedProduct,
 });
 

@@ -2,13 +2,14 @@ import { PAGE_SIZE } from '@kids-store/core';
 import type {
   ProductFields,
   StoredProduct,
+  VariantEdit,
   VariantFields,
 } from '@kids-store/core/back-office/catalogue';
 import type { Db } from '../../db/database';
 import { badInput, codeOf, notFound } from '../../errors';
 import type { Shop } from '../../shop';
 import { bySize } from '../sizes';
-import { insertVariants, variantsWhere } from './variants';
+import { insertVariants, updateVariant, variantsWhere } from './variants';
 
 /** What each constraint that a valid body can still break means, by its error code. */
 const BROKEN: Record<string, Record<string, string>> = {
@@ -111,12 +112,26 @@ export function insertProduct(shop: Shop, fields: ProductFields, variants: Varia
   });
 }
 
-export async function updateProduct(db: Db, id: string, fields: Partial<ProductFields>) {
-  await db
-    .updateTable('products')
-    .set({ id, ...columnsOf(fields) })
-    .where('id', '=', id)
-    .execute()
-    .catch(nameTheField);
-  return readStoredProduct(db, id);
+export function updateProduct(
+  shop: Shop,
+  id: string,
+  fields: Partial<ProductFields>,
+  edits: VariantEdit[]
+) {
+  return shop.db.transaction().execute(async (db) => {
+    await db
+      .updateTable('products')
+      .set({ id, ...columnsOf(fields) })
+      .where('id', '=', id)
+      .execute()
+      .catch(nameTheField);
+    const product = await readStoredProduct(db, id);
+    for (const [i, edit] of edits.entries()) {
+      if (!product.variants.some((variant) => variant.id === edit.id)) {
+        throw badInput({ [`variants.${i}.id`]: 'This product has no such variant' });
+      }
+      await updateVariant({ ...shop, db }, edit.id, edit, `variants.${i}.sku`);
+    }
+    return edits.length > 0 ? readStoredProduct(db, id) : product;
+  });
 }

@@ -42,7 +42,9 @@ export const backOfficeRoutes: Routes = (serve, shop) => {
   serve(createProduct, ({ body: { variants, ...fields } }) =>
     insertProduct(shop, fields, variants)
   );
-  serve(editProduct, ({ params, body }) => updateProduct(db, params.id, body));
+  serve(editProduct, ({ params, body: { variants, ...fields } }) =>
+    updateProduct(shop, params.id, fields, variants ?? [])
+  );
   serve(listStoredProducts, ({ query }) => pageOfStoredProducts(db, query));
   serve(getStoredProduct, ({ params }) => readStoredProduct(db, params.id));
 

@@ -64,7 +64,12 @@ export async function insertVariants(
   return saved;
 }
 
-export async function updateVariant(shop: Shop, id: string, fields: Partial<VariantFields>) {
+export async function updateVariant(
+  shop: Pick<Shop, 'db' | 'settings'>,
+  id: string,
+  fields: Partial<VariantFields>,
+  skuField = 'sku'
+) {
   const { sku, price } = fields;
   const row = await shop.db
     .updateTable('variants')
@@ -73,7 +78,7 @@ export async function updateVariant(shop: Shop, id: string, fields: Partial<Vari
     .returningAll()
     .executeTakeFirst()
     .catch((error: unknown) => {
-      throw codeOf(error) === UNIQUE_VIOLATION ? badInput({ sku: SKU_TAKEN }) : error;
+      throw codeOf(error) === UNIQUE_VIOLATION ? badInput({ [skuField]: SKU_TAKEN }) : error;
     });
   if (!row) throw notFound('variant');
   return storedVariantOf(row);
