@@ -34,9 +34,15 @@ function unmixed(word: string): string {
   return word.replace(/[a-z]/g, (letter) => CYRILLIC_TWINS[LATIN_TWINS.indexOf(letter)] ?? letter);
 }
 
+/** The sign in 48x188, which is typed in either alphabet, as × or as a star. */
+const TIMES = /(?<=\d ?)[xх](?= ?\d)/g;
+
 /** Runs of letters and runs of digits, so `400г` and `400 г` are the same. */
 export function wordsOf(text: string): string[] {
-  const words = fold(text).match(/\p{L}+|\p{N}+/gu) ?? [];
+  const words =
+    fold(text)
+      .replace(TIMES, ' ')
+      .match(/\p{L}+|\p{N}+/gu) ?? [];
   return words.map((word) => unmixed(word.slice(0, LONGEST_WORD)));
 }
 
