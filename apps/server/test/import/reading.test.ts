@@ -51,6 +51,13 @@ test.each([
   ],
   ['letters decomposed', csv(TEXT.normalize('NFD'))],
   ['a row of totals', csv(TEXT, 'Итого:,,,3')],
+  [
+    'headings, subtotals, a repeated header and a remark',
+    csv(LINES[0], 'Куклы,,,', LINES[1], ',Итого,,3', LINES[0], ',Мячи,,', LINES[2], ',До 1 мая'),
+  ],
+  ['an end-of-file mark', csv(TEXT, '\x1a')],
+  ['spaces after quotes', csv(LINES[0], '"007" ,Кукла Алёнка,1299.5,3', 'A-2,"Мяч, синий" ,99,0')],
+  ['a price header with VAT', csv(TEXT.replace('Цена', '"Цена, руб. (с НДС)"'))],
   ['old Mac line ends', csv(LINES.join('\r'))],
   [
     'spaces after separators',
@@ -294,4 +301,37 @@ describe('spellings', () => {
       { seed: 4, numRuns: 500 }
     );
   });
+});
+
+test('a lone SKU is an item, and a heading is reported', async () => {
+  const { items, warnings } = await read(csv('sku;title', 'ABC;', 'Арт-1;', 'Игрушки;'));
+  expect(items.map(({ sku }) => sku)).toEqual(['ABC', 'Арт-1']);
+  expect(warnings).toEqual([{ row: 4, message: 'The heading or remark "Игрушки" was left out' }]);
+});
+
+test.each(['м/ж', 'Ж/М', 'м, ж', 'М и Ж'])('%s is unisex', (cell) => {
+  expect(readGender(cell)).toBe('unisex');
+});
+
+test.each([
+  ['младше 3 лет', null, 36],
+  ['не старше 3 лет', null, 36],
+  ['< 3 лет', null, 36],
+  ['не младше 3 лет', 36, null],
+  ['старше 3 лет', 36, null],
+])('%s is open at the right end', (cell, ageMinMonths, ageMaxMonths) => {
+  expect(readAges(cell)).toEqual({ ageMinMonths, ageMaxMonths });
+});
+
+test('a feed may pad its numbers with zeros and escape its names twice', async () => {
+  const feed = `<yml_catalog><offer id="1"><name>Кукла &amp;quot;Ася&amp;quot; &lt;New&gt;</name>
+    <vendor>A&amp;amp;B</vendor><price>499.000</price><oldprice>500.500</oldprice>
+    <count>5.000</count><param name="Пол ребёнка">Женский</param></offer></yml_catalog>`;
+  expect((await read(Buffer.from(feed))).items).toMatchObject([
+    {
+      product: { title: 'Кукла "Ася" <New>', brand: 'A&B', gender: 'girl' },
+      variant: { price: 499_00, oldPrice: 500_50 },
+      stock: { qty: 5 },
+    },
+  ]);
 });

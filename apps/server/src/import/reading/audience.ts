@@ -3,14 +3,14 @@ import { nameKey } from '../words';
 
 const BOYS = /(?<!\p{L})(муж|мальч|д\/м|м$|boy|male|men)/u;
 const GIRLS = /(?<!\p{L})(жен|дев|д\/д|ж$|girl|female|women)/u;
-const BOTH = /унисекс|универс|для всех|любой|unisex/;
+const BOTH = /унисекс|универс|для всех|любой|unisex|^[мж][ /,+и-]+[мж]$/;
 
 /** Undefined when the words say nothing that we know. */
 export function readGender(cell: string): Gender | undefined {
   const text = nameKey(cell);
   if (/^(none|нет|-|—|)$/.test(text)) return 'none';
   const [boys, girls] = [BOYS.test(text), GIRLS.test(text)];
-  if (BOTH.test(text) || (boys && girls) || text === 'м/ж') return 'unisex';
+  if (BOTH.test(text) || (boys && girls)) return 'unisex';
   if (boys || girls) return boys ? 'boy' : 'girl';
 }
 
@@ -23,6 +23,10 @@ const MAX_MONTHS = 1500;
 
 // `от 3-х лет` has a case ending between the number and its unit.
 const AMOUNT = /(\d+(?:[.,]\d+)?)(?:-?(?:х|ти|ми|го)(?!\p{L}))?[ +]*(?:([мm])|([гy]|ле))?/gu;
+
+// `не старше` is an upper end too, and `не младше` is not.
+const UPPER_END =
+  /(?<!\p{L}|не )(до|младше|менее|меньше|не (старше|более|больше)|up to|under)(?!\p{L})|[<≤]/u;
 
 /** Undefined when the words give no range in months or years, as a bare `6+` does not. */
 export function readAges(cell: string): Ages | undefined {
@@ -42,7 +46,7 @@ export function readAges(cell: string): Ages | undefined {
   if (first === undefined || third !== undefined) return undefined;
   if (!(first <= (second ?? first) && (second ?? first) <= MAX_MONTHS)) return undefined;
   if (second !== undefined) return { ageMinMonths: first, ageMaxMonths: second };
-  return /(?<!\p{L})(до|up to|under)(?!\p{L})/u.test(text)
+  return UPPER_END.test(text)
     ? { ageMinMonths: null, ageMaxMonths: first }
     : { ageMinMonths: first, ageMaxMonths: null };
 }

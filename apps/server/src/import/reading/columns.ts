@@ -24,7 +24,7 @@ const HEADERS: Record<FileField, string[]> = {
 };
 
 const SUBCATEGORY = /^(?:подкатегория|subcategory)(\d*)$/;
-const UNIT = /[,(\s]+(руб|р|₽|rub|rur|шт)\.?\)?$/;
+const UNIT = /([,(\s]+(руб|в рублях|р|₽|rub|rur|шт|с ндс)\.?\)?)+$/;
 
 /** `Цена, руб.` and `цена`, or `promo_price` and `Promo price`, are one header. */
 const headerKey = (header: string) =>

@@ -8,6 +8,9 @@ import { findHeader, rowsOf, type Table } from './table';
 const SEPARATORS = [';', ',', '\t', '|'];
 const HEADER_SEARCH_CHARACTERS = 100_000;
 
+/** With a space before the separator, the parser takes a cell's quotes for part of its text. */
+const unpadded = (cell: string) => (cell.endsWith(' ') ? cell.replace(/^"(.*)" +$/s, '$1') : cell);
+
 function tableOf(text: string, delimiter: string, lenient: boolean): Table {
   return parse(text, {
     delimiter,
@@ -16,6 +19,7 @@ function tableOf(text: string, delimiter: string, lenient: boolean): Table {
     // Titles such as `Кукла "Маша"` are typed with no escaping.
     relax_quotes: true,
     ltrim: true,
+    on_record: (cells: string[]) => cells.map(unpadded),
     skip_records_with_error: lenient,
     to: lenient ? LIMITS.headerRow : LIMITS.rows + LIMITS.headerRow + 1,
     ignore_last_delimiters: LIMITS.columns + 1,

@@ -1,6 +1,6 @@
 import { quoted, RowError, tryRow, type FileNotes } from '../items';
 import { LIMITS } from '../limits';
-import { unguardFormula } from '../words';
+import { tidyLine, unguardFormula } from '../words';
 import { columnsOf, noteOtherColumns, type Columns } from './columns';
 import type { RawRow } from './rows';
 
@@ -18,7 +18,20 @@ export const DATE_MARK = '#DATE ';
 
 const TOTALS = /^(итого|всего|total):?$/i;
 
-const firstValue = (cells: string[]) => cells.find((cell) => cell.trim())?.trim();
+/** A heading or a remark in the SKU column is words alone, and Russian ones or several. */
+const WORDS = /^(?=.*[а-яё ])\D+$/i;
+
+/** What a price list holds between its goods, if this row is such a thing. */
+function asideOf(cells: string[], headers: string[], { fields }: Columns): string | undefined {
+  const [head = '', second] = cells.filter((cell) => cell.trim());
+  const first = tidyLine(head);
+  const sku = tidyLine(cells[fields.get('sku') ?? 0] ?? '');
+  if (TOTALS.test(first) && (!sku || sku === first)) return 'The row of totals';
+  if (second === undefined && (sku ? WORDS.test(sku) : /\p{L}/u.test(first))) {
+    return `The heading or remark ${quoted(first)}`;
+  }
+  if (headers.every((header, at) => header === cells[at])) return 'The repeated header';
+}
 
 export function findHeader(table: Table, choices: string[]): Header | undefined {
   for (const [index, cells] of table.slice(0, LIMITS.headerRow).entries()) {
@@ -45,13 +58,12 @@ export function rowsOf(table: Table, { index, columns }: Header, notes: FileNote
   const headers = table[index] ?? [];
   noteOtherColumns(headers, index + 1, columns, notes);
   const rows: RawRow[] = [];
-  const last = table.findLastIndex(firstValue);
   for (const [i, cells] of table.entries()) {
-    const first = firstValue(cells);
-    if (i <= index || !first) continue;
-    if (i === last && TOTALS.test(first)) {
-      notes.warnings.push({ row: i + 1, message: 'The row of totals was left out' });
-      break;
+    if (i <= index || !cells.some(tidyLine)) continue;
+    const aside = asideOf(cells, headers, columns);
+    if (aside) {
+      notes.warnings.push({ row: i + 1, message: `${aside} was left out` });
+      continue;
     }
     tryRow(notes.errors, i + 1, () => {
       if (cells.slice(headers.length).some((cell) => cell.trim())) {

@@ -7,8 +7,8 @@ import type { RawRow } from './rows';
 
 const PARAMS = {
   size: ['размер', 'size', 'рост'],
-  gender: ['пол', 'gender'],
-  age: ['возраст', 'age'],
+  gender: ['пол', 'пол ребенка', 'gender'],
+  age: ['возраст', 'возраст ребенка', 'age'],
 };
 
 const htmlToText = compile({
@@ -23,6 +23,12 @@ const htmlToText = compile({
 });
 
 const plain = (text: string) => (/<\/?[a-z][^<>]*>|&#?\w+;/i.test(text) ? htmlToText(text) : text);
+
+/** Shop engines often escape a name twice: `&amp;quot;`. */
+const unescaped = (name: string) => plain(name.replaceAll('<', '&lt;'));
+
+/** In a feed a dot is always the decimal mark, so `499.000` is 499. */
+const withoutZeros = (number: string) => number.replace(/^(\d+\.\d*?[1-9]|\d+(?=\.))\.?0+$/, '$1');
 
 const childText = (offer: FeedElement, name: string) =>
   offer.children.find((child) => child.name === name)?.text.trim();
@@ -59,17 +65,17 @@ function cellsOf(offer: FeedElement): RawRow['cells'] {
   const param = (names: string[]) =>
     names.map((name) => params.find((p) => p.name === name)).find(Boolean);
   const age = param(PARAMS.age);
-  const description = text('description');
+  const tidied = (tidy: (value: string) => string, value?: string) => value && tidy(value);
   return {
     sku: offer.attributes.id,
     group: offer.attributes.group_id,
-    title: text('name') || ['typeprefix', 'vendor', 'model'].map(text).join(' '),
-    brand: text('vendor'),
-    price: text('price'),
+    title: unescaped(text('name') || ['typeprefix', 'vendor', 'model'].map(text).join(' ')),
+    brand: tidied(unescaped, text('vendor')),
+    price: tidied(withoutZeros, text('price')),
     // A feed states the whole price, so an offer with no old price has none.
-    oldPrice: text('oldprice') ?? (text('price') ? '' : undefined),
-    description: description && plain(description),
-    qty: offer.attributes.count ?? text('count'),
+    oldPrice: tidied(withoutZeros, text('oldprice')) ?? (text('price') ? '' : undefined),
+    description: tidied(plain, text('description')),
+    qty: tidied(withoutZeros, offer.attributes.count ?? text('count')),
     size: param(PARAMS.size)?.value,
     gender: param(PARAMS.gender)?.value,
     age: age && `${age.value} ${age.unit}`,
@@ -90,9 +96,7 @@ function labelsOf(group: FeedElement[]): string[] {
   return all.map((params) =>
     params
       .filter(({ name }) => differing.has(name))
-      .map(({ value, unit }) =>
-        `${value.replace(/^(\d+\.\d*?[1-9]|\d+(?=\.))\.?0+$/, '$1')} ${unit}`.trim()
-      )
+      .map(({ value, unit }) => `${withoutZeros(value)} ${unit}`.trim())
       .join(', ')
   );
 }
