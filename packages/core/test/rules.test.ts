@@ -38,6 +38,15 @@ test('case 21: the merge takes the higher quantity, and a later removal sticks',
   });
 });
 
+test('a quantity lowered offline undoes neither a removal nor a lower one made elsewhere', () => {
+  const edited = applyCartEdits(
+    cart({ B: 1, C: 9 }),
+    cart({ A: 3, B: 3, C: 3 }),
+    cart({ A: 2, B: 2, C: 2 })
+  );
+  expect(plain(edited)).toEqual({ B: 1, C: 2 });
+});
+
 test('a phone that edited nothing changes nothing, and a lone phone gets its own cart', () => {
   const anyCart = fc.dictionary(fc.constantFrom(...'ABCDE'), fc.integer({ min: 1, max: 99 }));
   fc.assert(

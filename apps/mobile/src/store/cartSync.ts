@@ -48,7 +48,8 @@ export const afterOrder = ({ lines, base }: SyncedCart, ordered: Line[]) => ({
 
 export function hasUnsentEdits({ lines, base, unanswered }: SyncedCart): boolean {
   if (unanswered || base?.length !== lines.length) return true;
-  return applyCartEdits([], base, lines).length > 0;
+  const known = new Map(base.map((line) => [line.variantId, line.qty]));
+  return lines.some((line) => known.get(line.variantId) !== line.qty);
 }
 
 function requestFor(cart: SyncedCart, syncId: string): SyncRequest {

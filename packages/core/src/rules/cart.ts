@@ -21,7 +21,10 @@ export function mergeCarts(account: readonly Line[], guest: readonly Line[]): Li
   return toLines(merged);
 }
 
-/** Applies to `current` only what changed from `base` to `edited`, so others' edits stand. */
+/**
+ * Applies to `current` only what changed from `base` to `edited`, so others' edits stand. Asking for
+ * less never brings back what was removed or lowered elsewhere.
+ */
 export function applyCartEdits(
   current: readonly Line[],
   base: readonly Line[],
@@ -34,7 +37,9 @@ export function applyCartEdits(
     if (!after.has(variantId)) result.delete(variantId);
   }
   for (const [variantId, qty] of after) {
-    if (before.get(variantId) !== qty) result.set(variantId, qty);
+    const [was = 0, now] = [before.get(variantId), result.get(variantId)];
+    if (qty > was) result.set(variantId, qty);
+    else if (qty < was && now) result.set(variantId, Math.min(qty, now));
   }
   return toLines(result);
 }
