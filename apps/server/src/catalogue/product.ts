@@ -9,22 +9,15 @@ import {
   type ProductVariant,
 } from '@kids-store/core';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { sql } from 'kysely';
 import { notFound } from '../errors';
 import type { Shop } from '../shop';
+import { bestSupply } from '../stock/supply';
 import { selectProducts } from './backOffice/products';
 import { bySize } from './sizes';
-import { selectSources } from './sync/rows';
 
 /** A listed product. It is read from the database, since lists keep no quantities or descriptions. */
 export async function readProduct({ db, catalogue }: Shop, productId: string): Promise<Product> {
-  const available = sql<number | null>`(
-    select available
-    from (select * from stock_levels where variant_id = variants.id order by available desc) shelf
-    where exists ${selectSources(db).where('id', '=', sql.ref<string>('shelf.storeId'))}
-    order by available desc
-    limit 1
-  )`;
+  const available = bestSupply({ warehouse: true });
   const variants = db
     .selectFrom('variants')
     .select(['id', 'sku', 'size', 'price', available.as('available')])

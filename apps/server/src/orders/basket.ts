@@ -14,6 +14,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { storeJson } from '../stock/places';
 import { sourceOf } from '../stock/shelves';
+import { bestSupply } from '../stock/supply';
 
 export interface BasketRequest {
   lines: Line[];
@@ -61,15 +62,7 @@ function availability({ deliveryMethod, storeId = null }: BasketRequest) {
       select available from stock_levels
       where variant_id = variants.id and store_id = ${sourceOf(deliveryMethod, storeId)}`;
   }
-  return sql`
-    select available
-    from (select * from stock_levels where variant_id = variants.id order by available desc) shelf
-    where (
-      select active and kind in ('store', ${deliveryMethod ? 'store' : 'warehouse'})
-      from stores where id = shelf.store_id
-    )
-    order by available desc
-    limit 1`;
+  return bestSupply({ warehouse: !deliveryMethod });
 }
 
 function lineOf(facts: VariantFacts, qty: number): BasketLine {
