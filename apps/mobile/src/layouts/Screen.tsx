@@ -54,5 +54,3 @@ export function Screen({ header, redHeader, footer, tab, liveOrder, grey, childr
     </View>
   );
 }
-
-export { Body } from './Body';

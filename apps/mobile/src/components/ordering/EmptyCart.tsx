@@ -1,6 +1,6 @@
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useTranslation } from 'react-i18next';
-import { Body } from '~/layouts/Screen';
+import { Body } from '~/layouts/Body';
 import { openTab } from '~/navigation/navigator';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';

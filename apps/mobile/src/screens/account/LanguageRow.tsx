@@ -1,12 +1,9 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '~/components/Button';
-import { Dialog } from '~/components/Dialog';
+import { ChoiceDialog } from '~/components/ChoiceDialog';
 import { LinkRow } from '~/components/LinkRow';
 import type { Language } from '~/localization/i18n';
-import { OptionRow } from '~/screens/productList/OptionRow';
 import { useLanguageChoice } from '~/store/language';
 
 /** Each language is named in itself, so that it can be found from the other. */
@@ -17,7 +14,6 @@ export function LanguageRow() {
   const { t } = useTranslation();
   const chosen = useLanguageChoice((state) => state.language);
   const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
   const title = t('account.language.title');
   const nameOf = (language: Language | null) =>
     language ? NAMES[language] : t('account.language.phone');
@@ -30,23 +26,14 @@ export function LanguageRow() {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Dialog title={title} onClose={close}>
-          <View role="radiogroup" aria-label={title}>
-            {CHOICES.map((language) => (
-              <OptionRow
-                key={language}
-                role="radio"
-                label={nameOf(language)}
-                on={language === chosen}
-                onPress={() => {
-                  useLanguageChoice.setState({ language });
-                  close();
-                }}
-              />
-            ))}
-          </View>
-          <Button kind="soft" label={t('common.close')} onPress={close} />
-        </Dialog>
+        <ChoiceDialog
+          title={title}
+          choices={CHOICES}
+          chosen={chosen}
+          nameOf={nameOf}
+          onChoose={(language) => useLanguageChoice.setState({ language })}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -2,19 +2,15 @@ import { SORTS } from '@kids-store/core';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '~/components/Button';
-import { Dialog } from '~/components/Dialog';
+import { ChoiceDialog } from '~/components/ChoiceDialog';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { Touchable } from '~/components/Touchable';
-import { OptionRow } from './OptionRow';
 import type { ProductList } from './useProductList';
 
 export function SortButton({ list }: { list: ProductList }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
   const sorts = list.scope.q ? (['relevance', ...SORTS] as const) : SORTS;
   const current = list.filters.sort ?? sorts[0];
   const title = t('catalogue.sort.title');
@@ -31,23 +27,14 @@ export function SortButton({ list }: { list: ProductList }) {
         </Text>
       </Touchable>
       {open && (
-        <Dialog title={title} onClose={close}>
-          <View role="radiogroup" aria-label={title}>
-            {sorts.map((sort) => (
-              <OptionRow
-                key={sort}
-                role="radio"
-                label={t(`catalogue.sort.${sort}`)}
-                on={sort === current}
-                onPress={() => {
-                  list.change({ sort: sort === 'relevance' ? undefined : sort });
-                  close();
-                }}
-              />
-            ))}
-          </View>
-          <Button kind="soft" label={t('common.close')} onPress={close} />
-        </Dialog>
+        <ChoiceDialog
+          title={title}
+          choices={sorts}
+          chosen={current}
+          nameOf={(sort) => t(`catalogue.sort.${sort}`)}
+          onChoose={(sort) => list.change({ sort: sort === 'relevance' ? undefined : sort })}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -25,7 +25,7 @@ export const MAX_ZOOM = 19;
 const MIN_ZOOM = 1;
 const EQUATOR_METRES = 40_075_017;
 /** Room around framed places for their pins and labels, and for the buttons. */
-const MARGIN = { x: 150, y: 110 };
+const MARGIN = { x: 110, y: 110 };
 
 const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
 const radians = (degrees: number) => (degrees * Math.PI) / 180;

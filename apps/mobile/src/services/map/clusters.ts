@@ -31,7 +31,9 @@ export function clustersOf(pins: Pin[]) {
   return {
     /** The selected pin is always drawn, and last, so that no cluster hides it. */
     marksIn(bounds: Bounds, zoom: number, selected?: Pin): Mark[] {
-      const marks = index.getClusters(bounds, zoom).flatMap(({ properties, geometry }): Mark[] => {
+      // The index would round down, and join pins that are twice the radius apart.
+      const level = Math.round(zoom);
+      const marks = index.getClusters(bounds, level).flatMap(({ properties, geometry }): Mark[] => {
         if ('pin' in properties) {
           return properties.pin.id === selected?.id ? [] : [markOf(properties.pin, false)];
         }

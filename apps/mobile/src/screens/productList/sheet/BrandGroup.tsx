@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SearchField } from '~/components/SearchField';
 import { Text } from '~/components/Text';
 import { countsOf, toggled } from '../filters';
-import { OptionRow } from '../OptionRow';
+import { OptionRow } from '~/components/OptionRow';
 import { Group, useFolded } from './Group';
 import type { Draft } from './useDraft';
 

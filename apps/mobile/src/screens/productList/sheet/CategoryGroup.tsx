@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCategoryTree } from '~/hooks/useCategories';
 import { categoryChoices, countsOf, toggledCategory } from '../filters';
-import { OptionRow } from '../OptionRow';
+import { OptionRow } from '~/components/OptionRow';
 import { Group, useFolded } from './Group';
 import type { Draft } from './useDraft';
 
