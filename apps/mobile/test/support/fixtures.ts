@@ -65,6 +65,7 @@ export function catalogueFixture() {
 
 export const userFixture = (n: number, name: string): User => ({
   id: uuid(4000 + n),
+  authSubject: name,
   name,
   phone: null,
   email: null,

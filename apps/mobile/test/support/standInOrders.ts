@@ -79,10 +79,11 @@ export function serveOrders({ on, own, holderOf, products, stores }) {
     if (quote.total !== body.expectedTotal)
       throw new Refusal(409, { code: 'price_changed', quote });
     const at = new Date().toISOString();
+    const id = uuid(5000 + ++placed);
     const order: api.Order = {
       ...body,
       ...quote,
-      id: uuid(5000 + ++placed),
+      id,
       number: String(100_000 + placed),
       userId: me.user.id,
       status: 'created',
@@ -95,6 +96,7 @@ export function serveOrders({ on, own, holderOf, products, stores }) {
       statusHistory: [{ status: 'created', at }],
       lines: quote.lines.map((line) => ({
         ...line,
+        orderId: id,
         titleSnapshot: line.title,
         sizeSnapshot: line.size,
         priceSnapshot: line.price,

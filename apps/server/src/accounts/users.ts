@@ -55,7 +55,7 @@ export async function readUser(db: Db, id: string): Promise<User> {
   const user = await db
     .selectFrom('users')
     .select(['id', 'name', 'phone', 'email', 'birthDate', 'childBirthYears', 'favouriteStoreIds'])
-    .select(['pushOptIn', 'deletionRequestedAt', 'createdAt'])
+    .select(['authSubject', 'pushOptIn', 'deletionRequestedAt', 'createdAt'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   return {

@@ -5,20 +5,22 @@ import { notFound } from '../errors';
 import { storeJson } from '../stock/places';
 import { shownSums } from './quote';
 
+type StoredLine = Omit<OrderLine, 'orderId'>;
+
 /** An order as it is stored, with its place and lines. Money is kopecks. */
 export interface StoredOrder extends Omit<
   Selectable<Tables['orders']>,
   'idempotencyKey' | 'requestHash'
 > {
   store: Store | null;
-  lines: OrderLine[];
+  lines: StoredLine[];
 }
 
 export type OrderQuery = SelectQueryBuilder<Tables, 'orders', object>;
 
 const place = sql<Store | null>`(select ${storeJson} from stores where id = orders.store_id)`;
 
-const lines = sql<OrderLine[]>`(
+const lines = sql<StoredLine[]>`(
   select json_agg(json_build_object(
     'variantId', variant_id, 'productId', product_id, 'section', section,
     'titleSnapshot', title_snapshot, 'sizeSnapshot', size_snapshot,
@@ -30,7 +32,8 @@ const lines = sql<OrderLine[]>`(
 export const withDetails = (query: OrderQuery) =>
   query.selectAll('orders').select([place.as('store'), lines.as('lines')]);
 
-const shownLine = (line: OrderLine): OrderLine => ({
+const shownLine = (orderId: string, line: StoredLine): OrderLine => ({
+  orderId,
   variantId: line.variantId,
   productId: line.productId,
   section: line.section,
@@ -59,7 +62,7 @@ export function shownOrder(order: StoredOrder): Order {
     expectedOn: order.expectedOn,
     collectBy: order.collectBy?.toISOString() ?? null,
     statusHistory: order.statusHistory,
-    lines: order.lines.map(shownLine),
+    lines: order.lines.map((line) => shownLine(id, line)),
   };
 }
 

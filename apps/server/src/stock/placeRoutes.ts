@@ -1,5 +1,5 @@
 import { listStores, type StoreKind } from '@kids-store/core';
-import { createPlace, editPlace, listPlaces } from '@kids-store/core/back-office/stock';
+import { createPlace, editPlace, getPlace, listPlaces } from '@kids-store/core/back-office/stock';
 import { notFound } from '../errors';
 import type { Routes } from '../http/serve';
 import { byCityAndName, places, STORE_COLUMNS } from './places';
@@ -15,6 +15,13 @@ export const placeRoutes: Routes = (serve, { db }) => {
     const items = await places(db).select('active').execute();
     return { items: items.sort(byCityAndName) };
   });
+
+  serve(getPlace, ({ params }) =>
+    places(db)
+      .select('active')
+      .where('id', '=', params.id)
+      .executeTakeFirstOrThrow(() => notFound('store'))
+  );
 
   serve(createPlace, ({ body }) =>
     db

@@ -32,6 +32,15 @@ test('case 24: a phone is stored as E.164, and null empties it', async () => {
   expect((await ok(shopper.patch('/me', { phone: null }))).phone).toBeNull();
 });
 
+test('null empties a list', async () => {
+  const shopper = await shop.shopper();
+  await ok(shopper.patch('/me', { childBirthYears: [2023] }));
+  const cleared = await ok(
+    shopper.patch('/me', { childBirthYears: null, favouriteStoreIds: null })
+  );
+  expect(cleared).toEqual(shopper.user);
+});
+
 test('saving and forgetting a favourite are both safe to repeat', async () => {
   const [shopper, { id }] = [await shop.shopper(), await shop.product()];
   for (const [method, items] of [

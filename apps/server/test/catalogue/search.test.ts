@@ -28,6 +28,9 @@ const GOODS = {
   bottle: ['Бутылочка для кормления', {}],
   kefir: ['Кефир Агуша', {}],
   sheet: ['Простыня 60х120', {}],
+  wheel: ['Колесо надувное', { popularity: 1 }],
+  fork: ['Вилка переднего колеса', { popularity: 9 }],
+  jacket: ['Padded jacket', {}],
   mixed: ['Cамокат складной', {}],
 };
 
@@ -52,6 +55,14 @@ const suggestions = async (q) =>
 test('case 28: case and ё make no difference', async () => {
   expect((await titlesOf(shop, { q: 'подгузники' })).sort()).toEqual(titles('pampers huggies'));
   expect(await titlesOf(shop, { q: 'тема' })).toEqual(titles('puree'));
+});
+
+test('a title that opens with the word comes before one that only names it', async () => {
+  expect(await titlesOf(shop, { q: 'колесо' })).toEqual(titles('wheel fork'));
+});
+
+test.each(['qqqzzz', 'qqzz', 'zzzqq', 'ккккоооо'])('%s finds nothing', async (q) => {
+  expect(await titlesOf(shop, { q })).toEqual([]);
 });
 
 test.each(['кукла', 'КУКЛЫ', 'кукол', 'кукл', 'кулка', 'кукда', 'rerkf', 'kukla'])(

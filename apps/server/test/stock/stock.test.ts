@@ -96,3 +96,8 @@ test('one upload may be megabytes long', { timeout: 120_000 }, async () => {
   await ok(shop.admin.put('/admin/stock', { items }));
   expect(await shop.shelf(toys.at(-1), stores.at(-1).id)).toEqual({ qty: 99, reserved: 0 });
 });
+
+test('a place reads back as it was made', async () => {
+  const place = await shop.store();
+  expect(await ok(shop.admin.get(`/admin/stores/${place.id}`))).toEqual(place);
+});

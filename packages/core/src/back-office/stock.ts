@@ -46,6 +46,15 @@ export const editPlace = defineRoute({
   reply: place,
 });
 
+export const getPlace = defineRoute({
+  ...backOffice,
+  method: 'GET',
+  path: '/admin/stores/:id',
+  summary: 'One store or pick-up point',
+  params: idParams,
+  reply: place,
+});
+
 export const listPlaces = defineRoute({
   ...backOffice,
   method: 'GET',

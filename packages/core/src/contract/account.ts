@@ -7,6 +7,7 @@ export const MAX_NAME_LENGTH = 60;
 
 export const user = z.object({
   id,
+  authSubject: z.string().nullable().describe('Null once the data is deleted'),
   name: z.string(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
@@ -19,6 +20,8 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
+const clearable = <T>(list: z.ZodType<T[], T[]>) => list.nullable().transform((all) => all ?? []);
+
 export const profileChanges = z
   .object({
     name: text(MAX_NAME_LENGTH),
@@ -27,9 +30,12 @@ export const profileChanges = z
       .pipe(z.email({ pattern: z.regexes.unicodeEmail }))
       .nullable(),
     birthDate: day.refine((date) => date >= '1900-01-01', 'Must be 1900 or later').nullable(),
-    childBirthYears: z.array(z.int().min(1970).max(2200)).max(20),
-    favouriteStoreIds: z.array(id).max(100),
-    pushOptIn: z.boolean(),
+    childBirthYears: clearable(z.array(z.int().min(1970).max(2200)).max(20)),
+    favouriteStoreIds: clearable(z.array(id).max(100)),
+    pushOptIn: z
+      .boolean()
+      .nullable()
+      .transform((on) => on ?? false),
   })
   .partial();
 export type ProfileChanges = z.infer<typeof profileChanges>;

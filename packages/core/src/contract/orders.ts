@@ -105,6 +105,7 @@ export const orderRequest = z
 export type OrderRequest = z.infer<typeof orderRequest>;
 
 export const orderLine = z.object({
+  orderId: id,
   variantId: id,
   productId: id,
   section: z.enum(SECTIONS),

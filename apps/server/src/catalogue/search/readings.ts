@@ -34,7 +34,9 @@ function readWord(index: TextIndex, word: string, unfinished: boolean, typos: bo
     const ofStem = inflected ? spellingsBySound(vocabulary, own) : [];
     const whole = [...spellings, ...ofStem].filter((spelling) => vocabulary.has(spelling));
     const begun = unfinished && !known && whole.length + found.length === 0;
-    found.push(...(begun ? spellings.flatMap((start) => vocabulary.startingWith(start)) : whole));
+    // A spelling that has lost most of its letters begins too many words.
+    const starts = spellings.filter((start) => start.length * 3 >= word.length * 2);
+    found.push(...(begun ? starts.flatMap((start) => vocabulary.startingWith(start)) : whole));
   }
   if (typos && !known && found.length === 0) found.push(...corrections(vocabulary, word));
   return { own, stems: new Set([own, ...diminutivesOf(own), ...found.map(stemOf)]) };

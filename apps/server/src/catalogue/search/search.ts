@@ -11,7 +11,7 @@ export interface Found {
 }
 
 /** Where a word is looked for. Each tier adds one place to those before it. */
-const TIERS = ['subject', 'title', 'brand', 'category', 'details'] as const;
+const TIERS = ['lead', 'subject', 'title', 'brand', 'category', 'details'] as const;
 
 /** For each tier, the products that hold every word in it or in a better one. */
 function match({ text, facets, slots }: ReadModel, readings: Reading[]): Bits[] {

@@ -52,7 +52,8 @@ export function spellingsBySound(vocabulary: Vocabulary, typed: string): string[
     if (tried.size > MOST_STEPS || tried.size === tried.add(at + spelt).size) return;
     if (at === typed.length) spellings.push(spelt);
     const letter = typed.charAt(at);
-    if (at > 0 && (letter === typed[at - 1] || letter === 'ь')) spell(at + 1, spelt, afterSilence);
+    const doubled = letter === typed[at - 1] && letter !== typed[at - 2];
+    if (at > 0 && (doubled || letter === 'ь')) spell(at + 1, spelt, afterSilence);
     for (const [from, to] of (letter && steps.get(letter)) || []) {
       if (typed.startsWith(from, at) && vocabulary.mayContinue(spelt + to)) {
         spell(at + from.length, spelt + to, false);

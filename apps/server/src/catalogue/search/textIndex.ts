@@ -4,8 +4,11 @@ import type { CategoryRow } from '../tree';
 import { Vocabulary } from './vocabulary';
 import { joinedWordsOf, PREPOSITIONS, stemOf, wordsOf } from './words';
 
-/** `subject` is a title up to its first preposition, and `details` the description and sizes. */
-export type Field = 'subject' | 'title' | 'brand' | 'details';
+/**
+ * `lead` is a title's first word, `subject` the rest up to its first preposition, and `details` the
+ * description and sizes.
+ */
+export type Field = 'lead' | 'subject' | 'title' | 'brand' | 'details';
 
 /** What it takes to remove a product from the index again. */
 export interface IndexedText {
@@ -22,9 +25,9 @@ const namingWords = (text: string) => [...wordsOf(text), ...joinedWordsOf(text)]
 /** Calls `visit` with each word of a product's title and brand. */
 function eachName({ title, brand }: IndexedText, visit: (field: Field, word: string) => void) {
   let field: Field = 'subject';
-  for (const word of wordsOf(title)) {
+  for (const [i, word] of wordsOf(title).entries()) {
     if (PREPOSITIONS.has(word)) field = 'title';
-    visit(field, word);
+    visit(i === 0 ? 'lead' : field, word);
   }
   for (const word of joinedWordsOf(title)) visit(field, word);
   for (const word of namingWords(brand ?? '')) visit('brand', word);
@@ -34,6 +37,7 @@ function eachName({ title, brand }: IndexedText, visit: (field: Field, word: str
 export class TextIndex {
   readonly vocabulary = new Vocabulary();
   readonly products: Record<Field, Map<string, SlotSet>> = {
+    lead: new Map(),
     subject: new Map(),
     title: new Map(),
     brand: new Map(),
@@ -86,8 +90,8 @@ export class TextIndex {
 
   /** Whether a title, a brand or a category holds the stem. */
   isName(stem: string): boolean {
-    const { subject, title, brand } = this.products;
-    return subject.has(stem) || title.has(stem) || brand.has(stem) || this.categories.has(stem);
+    const { lead, subject, title, brand } = this.products;
+    return [lead, subject, title, brand, this.categories].some((names) => names.has(stem));
   }
 
   private post(field: Field, stem: string, slot: number) {
