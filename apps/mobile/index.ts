@@ -1,5 +1,5 @@
-// Hermes has no Intl.PluralRules, and i18next looks for it as it loads.
-import 'intl-pluralrules';
+// First, since i18next looks for plural rules as it loads.
+import '~/services/pluralRules';
 import { registerRootComponent } from 'expo';
 import './global.css';
 import { App } from '~/App';

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { mediaUrl } from '~/api/address';
 import { useDeadline } from '~/hooks/useDeadline';
 import { Doodles } from '~/layouts/Doodles';
@@ -26,6 +26,8 @@ export function PromotionBanner({ promotion }: { promotion: Promotion }) {
   const deadline = useDeadline();
   const [failedKey, setFailedKey] = useState<string>();
   const { title, bannerKey, discountPercent, endsAt } = promotion;
+  // Large text needs the whole width, and so the shade does too.
+  const wide = useWindowDimensions().fontScale > 1.15;
   const pictured = bannerKey !== null && bannerKey !== failedKey;
   return (
     <View className="grow overflow-hidden rounded-group bg-navy" style={{ minHeight: width / 2 }}>
@@ -42,7 +44,7 @@ export function PromotionBanner({ promotion }: { promotion: Promotion }) {
           />
           <LinearGradient
             colors={[`${navy}B8`, `${navy}9E`, `${navy}00`]}
-            locations={[0, 0.5, 0.72]}
+            locations={wide ? [0, 0.95, 1] : [0, 0.5, 0.72]}
             start={LEFT}
             end={RIGHT}
             style={COVER}
@@ -51,7 +53,7 @@ export function PromotionBanner({ promotion }: { promotion: Promotion }) {
       ) : (
         <Doodles />
       )}
-      <View className={`grow justify-between gap-2 p-4 ${pictured ? 'w-[56%] pr-0' : ''}`}>
+      <View className={`grow justify-between gap-2 p-4 ${pictured && !wide ? 'w-[56%] pr-0' : ''}`}>
         <Pill
           kind="yellow"
           label={discountPercent ? `−${discountPercent}%` : t('promotions.lowPrices')}

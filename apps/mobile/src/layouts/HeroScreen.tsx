@@ -20,7 +20,7 @@ export function HeroScreen({ tab, pinned, hero, grey, refreshControl, children }
   const { top } = useSafeAreaInsets();
   const ground = grey ? 'bg-page' : 'bg-surface';
   return (
-    <Screen redHeader liveOrder tab={tab} grey={grey}>
+    <Screen redHeader liveOrder={tab !== 'BonusCard'} tab={tab} grey={grey}>
       <View className="absolute inset-x-0 top-0 h-2/3 bg-brand">
         <Doodles />
       </View>

@@ -26,10 +26,22 @@ function gridOf({ x, y, zoom }: Camera, { width, height }: Size): string {
   );
 }
 
-type PinProps = Omit<Mark, 'lat' | 'lng'> & Pick<SurfaceProps, 'onMark'>;
+type PinProps = Omit<Mark, 'lat' | 'lng'> & Pick<SurfaceProps, 'onMark'> & { labelAbove: boolean };
+
+type Spot = { x: number; y: number };
+
+/** Whether a label under the pin at `spot` would cover the pin at `other`. */
+const covers = (spot: Spot, other: Spot) =>
+  Math.abs(other.x - spot.x) < 66 && other.y > spot.y && other.y - spot.y < 72;
 
 /** Its position is its parent's, so a drag redraws none of this. */
-const LabelledPin = memo(function LabelledPin({ id, label, onMark, ...face }: PinProps) {
+const LabelledPin = memo(function LabelledPin({
+  id,
+  label,
+  labelAbove,
+  onMark,
+  ...face
+}: PinProps) {
   const nameOf = useMarkName();
   return (
     <>
@@ -42,7 +54,7 @@ const LabelledPin = memo(function LabelledPin({ id, label, onMark, ...face }: Pi
       {label !== '' && (
         <View
           aria-hidden
-          className={`pointer-events-none -mt-0.5 max-w-full rounded-sm px-1 ${face.selected ? 'bg-navy' : 'bg-surface'}`}>
+          className={`pointer-events-none absolute max-w-full rounded-sm px-1 ${labelAbove ? 'bottom-[42px]' : 'top-[42px]'} ${face.selected ? 'bg-navy' : 'bg-surface'}`}>
           <Text
             size="caption"
             weight="semibold"
@@ -72,6 +84,7 @@ export function Plan({ camera, size, marks, position, onMove, onMark }: SurfaceP
       .onChange(({ scaleChange }) => onMove((now) => zoomed(now, Math.log2(scaleChange))));
     return Gesture.Simultaneous(drag, pinch);
   }, [onMove]);
+  const spots = marks.map((mark) => onScreen(mark, camera, size));
   const scale = scaleOf(camera, SCALE_ROOM);
   const you = position && onScreen(position, camera, size);
   return (
@@ -90,13 +103,14 @@ export function Plan({ camera, size, marks, position, onMove, onMark }: SurfaceP
         </View>
         {marks.map(({ id, label, tone, count, selected, ...point }) => {
           const { x, y } = onScreen(point, camera, size);
+          const labelAbove = spots.some((other) => covers({ x, y }, other));
           return (
             <View
               key={id}
               pointerEvents="box-none"
-              className="absolute -left-12 -top-[22px] w-24 items-center"
+              className="absolute -left-14 -top-[22px] w-28 items-center"
               style={{ transform: [{ translateX: x }, { translateY: y }] }}>
-              <LabelledPin {...{ id, label, tone, count, selected, onMark }} />
+              <LabelledPin {...{ id, label, labelAbove, tone, count, selected, onMark }} />
             </View>
           );
         })}
