@@ -32,8 +32,6 @@ export function spawnCommand(args: string[], { cwd, env }: Where) {
 
 export const runCommand = (args: string[], where: Where) => spawnCommand(args, where).ended;
 
-export type ShopProcess = Awaited<ReturnType<typeof startCommand>>;
-
 /** Runs `demo` or `serve` on a free loopback port, and waits until it is open. */
 export async function startCommand(args: string[], where: Where) {
   const command = spawnCommand([...args, '--port', '0'], where);

@@ -24,7 +24,6 @@ export const MEDIA_WIDTHS = [96, 192, 384, 768, 1152] as const;
 export type Section = (typeof SECTIONS)[number];
 export type Gender = (typeof GENDERS)[number];
 export type Sort = (typeof SORTS)[number];
-export type MediaWidth = (typeof MEDIA_WIDTHS)[number];
 
 export const category = z.object({
   id,
@@ -107,7 +106,6 @@ export const facets = z.object({
   size: counts.describe('In natural order'),
   price: z.object({ min: money.nullable(), max: money.nullable() }),
 });
-export type Facets = z.infer<typeof facets>;
 
 export const productPage = pageOf(productCard).extend({ facets });
 export type ProductPage = z.infer<typeof productPage>;

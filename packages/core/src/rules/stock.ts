@@ -3,9 +3,6 @@ export type StockLevel = (typeof STOCK_LEVELS)[number];
 
 const FEW_LEFT = 3;
 
-export const availableOf = (shelf: { qty: number; reserved: number }): number =>
-  Math.max(0, shelf.qty - shelf.reserved);
-
 export function stockLevelOf(available: number): StockLevel {
   if (available <= 0) return 'none';
   return available <= FEW_LEFT ? 'fewLeft' : 'inStock';

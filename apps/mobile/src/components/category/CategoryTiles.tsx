@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Text } from '~/components/Text';
 import { Touchable } from '~/components/Touchable';
 import { push } from '~/navigation/navigator';
-import { useAppWidth } from '~/theme/sizes';
+import { scaled, useAppWidth } from '~/theme/sizes';
 import { CategoryPicture, tintAt } from './CategoryPicture';
 
 /** Room for the longest Russian word in a name. */
@@ -29,7 +29,7 @@ export function CategoryTiles({ categories }: { categories: Category[] }) {
           onPress={() => openCategoryList(category.id)}
           style={{ width }}
           className={`items-center gap-1 rounded-card px-1 py-2.5 ${tintAt(i)}`}>
-          <CategoryPicture category={category} size={60} />
+          <CategoryPicture category={category} size={scaled(58)} />
           <Text size="caption" weight="semibold" numberOfLines={3} className="text-center">
             {category.name}
           </Text>
