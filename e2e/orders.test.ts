@@ -27,12 +27,12 @@ const WAYS = {
   store: {
     choose: (page) => collectAt(page, /^Store/, /Toy Hall/),
     underWay: 'readyForPickup',
-    shows: [/Collect by/, 'Toy Hall', '10:00–22:00'],
+    shows: [/Collect by/, /^Toy Hall$/, '10:00–22:00'],
   },
   pickupPoint: {
     choose: (page) => collectAt(page, /^Pick-up point/, /Corner Desk/),
     underWay: 'readyForPickup',
-    shows: [/Collect by/, 'Corner Desk'],
+    shows: [/Collect by/, /^Corner Desk$/],
   },
 };
 

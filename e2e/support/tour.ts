@@ -103,7 +103,11 @@ export async function tour(page, shop, look) {
   await stop('orders', 'orders');
   await stop('order-waiting', `orders/${waiting.id}`);
   await stop('order', `orders/${placed.id}`);
-  await stop('cancel-order', null, tap(words.orders.cancel));
+  await stop('cancel-order', null, async () => {
+    await tap(words.orders.cancel)();
+    // It takes its role once it has faded in.
+    await expect(page.getByRole('dialog')).toBeVisible();
+  });
   await stop('card', 'bonus');
   await stop('bonus-history', 'bonus/history');
   await stop('favourites', 'favourites');
