@@ -5,9 +5,10 @@ import { eraseOrderContacts } from '../orders/erasure';
 import { OPEN_STATUSES } from '../orders/lists';
 import { withdrawOrders } from '../orders/moves';
 import type { Shop } from '../shop';
+import { DAY_MS } from '../time';
 import { readUser, withAccount } from './users';
 
-const CONTACTS_KEPT_MS = 30 * 24 * 3_600_000;
+const CONTACTS_KEPT_MS = 30 * DAY_MS;
 
 const NOBODY = {
   authSubject: null,

@@ -3,6 +3,7 @@ import { lockCard } from '../bonus/ledger';
 import type { Db, Tx } from '../db/database';
 import { unauthorised } from '../errors';
 import type { Shop } from '../shop';
+import { DAY_MS } from '../time';
 import { hashToken, newToken } from '../tokens';
 import { withAccount } from './users';
 
@@ -12,7 +13,7 @@ import { withAccount } from './users';
  * Pairs change only under the shopper's card lock, so no refresh outlives a sign-out or a deletion.
  */
 
-const LIFETIME_MS = { sessionHash: 15 * 60_000, refreshHash: 90 * 24 * 3_600_000 };
+const LIFETIME_MS = { sessionHash: 15 * 60_000, refreshHash: 90 * DAY_MS };
 const MAX_UNUSED_PAIRS = 10;
 
 type TokenKind = keyof typeof LIFETIME_MS;

@@ -2,6 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Db } from '../db/database';
 import { refusal } from '../errors';
 import type { Shop } from '../shop';
+import { HOUR_MS } from '../time';
 import { newToken } from '../tokens';
 
 /*
@@ -9,7 +10,7 @@ import { newToken } from '../tokens';
  * makes the smallest QR code and survives a scanner that types in a Russian keyboard layout.
  */
 const CODE = /^(\d{13})(\d{10})(\d{25})$/;
-const VALID_MS = 24 * 3_600_000;
+const VALID_MS = 24 * HOUR_MS;
 
 /** A process may sign with a key as it is retired, and clocks differ a little. */
 const RETIREMENT_GRACE_MS = 5 * 60_000;

@@ -1,7 +1,7 @@
 import type { Section } from '@kids-store/core';
 import type { Selectable } from 'kysely';
 import type { Db } from '../db/database';
-import { entryOf } from './model/slotSet';
+import { entryOf } from '../maps';
 import type { CatalogueTables } from './tables';
 
 export type CategoryRow = Selectable<CatalogueTables['categories']>;

@@ -1,4 +1,5 @@
 import type { FileNote, ImportReport } from '@kids-store/core/back-office/import';
+import { entryOf } from '../maps';
 
 const CAUSES_SHOWN = 30;
 const SPANS_SHOWN = 12;
@@ -23,7 +24,7 @@ export function noteLines(heading: string, notes: FileNote[], count = notes.leng
   if (count === 0) return [];
   const causes = new Map<string, number[]>();
   for (const { row, message } of notes) {
-    if (!causes.get(message)?.push(row)) causes.set(message, [row]);
+    entryOf(causes, message, () => []).push(row);
   }
   const lines = [...causes]
     .slice(0, CAUSES_SHOWN)

@@ -1,8 +1,7 @@
 import type { DeliveryMethod } from '@kids-store/core';
 import { DateTime } from 'luxon';
 import type { Settings } from '../settings';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '../time';
 
 /** The moments at which a day, such as `2027-03-08`, starts and is over in the shop's time zone. */
 export function boundsOf(day: string, { timeZone }: Settings) {

@@ -14,11 +14,10 @@ import type { Tx } from '../db/database';
 import { refusal } from '../errors';
 import type { Shop } from '../shop';
 import { changeShelves, sourceOf, type ShelfChange } from '../stock/shelves';
+import { HOUR_MS } from '../time';
 import { eraseOrderContacts } from './erasure';
 import { postOrderPoints } from './points';
 import { noSuchOrder, oneOrder, readOrder, withDetails, type StoredOrder } from './reading';
-
-const HOUR_MS = 3_600_000;
 
 /** An order's goods are reserved on the shelf, gone from it, or free again after a cancellation. */
 function effectOnShelf({ deliveryMethod }: StoredOrder, status: OrderStatus) {

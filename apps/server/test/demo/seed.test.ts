@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { DAY_MS } from '../../src/demo/days';
+import { DAY_MS } from '../../src/time';
 import { demoJobs } from '../../src/demo/jobs';
 import { ok } from '../support/client';
 import { startShop } from '../support/testShop';

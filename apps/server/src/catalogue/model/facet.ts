@@ -1,6 +1,7 @@
+import { entryOf } from '../../maps';
 import { scratch, type Bits } from './bits';
 import { encoded } from './json';
-import { Column, entryOf, SlotSet } from './slotSet';
+import { Column, SlotSet } from './slotSet';
 
 interface Value {
   code: number;

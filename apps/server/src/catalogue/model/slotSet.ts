@@ -71,13 +71,6 @@ export class Slots {
   }
 }
 
-/** The value at `key`, made and stored if there is none. */
-export function entryOf<K, V>(map: Map<K, V>, key: K, make: () => V): V {
-  let value = map.get(key);
-  if (value === undefined) map.set(key, (value = make()));
-  return value;
-}
-
 /** A whole number for each slot, at half the memory of an array, so more of it stays in cache. */
 export class Column {
   values = new Int32Array(0);

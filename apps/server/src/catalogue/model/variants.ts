@@ -1,8 +1,9 @@
 import { crossedOutPrice, effectivePrice, type Kopecks } from '@kids-store/core';
+import { entryOf } from '../../maps';
 import type { VariantRow } from '../sync/rows';
 import { hasBit, releaseScratch } from './bits';
 import type { Promotions } from './promotions';
-import { Column, entryOf, Slots, SlotSet, unionOf } from './slotSet';
+import { Column, Slots, SlotSet, unionOf } from './slotSet';
 
 export interface Variant {
   id: string;

@@ -1,4 +1,4 @@
-import { entryOf } from '../model/slotSet';
+import { entryOf } from '../../maps';
 import type { Vocabulary } from './vocabulary';
 import { isCyrillic, isLatin } from './words';
 

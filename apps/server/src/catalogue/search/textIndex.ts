@@ -1,4 +1,5 @@
-import { entryOf, SlotSet } from '../model/slotSet';
+import { entryOf } from '../../maps';
+import { SlotSet } from '../model/slotSet';
 import type { ProductRow } from '../sync/rows';
 import type { CategoryRow } from '../tree';
 import { Vocabulary } from './vocabulary';

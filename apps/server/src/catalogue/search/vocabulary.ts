@@ -1,4 +1,4 @@
-import { entryOf } from '../model/slotSet';
+import { entryOf } from '../../maps';
 
 /** The words of titles, brands and categories, in order, for matching inexact words against. */
 export class Vocabulary {

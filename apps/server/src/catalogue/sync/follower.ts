@@ -1,13 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Db } from '../../db/database';
 import type { Clock } from '../../shop';
+import { DAY_MS } from '../../time';
 import type { ReadModel } from '../model/readModel';
 import { readCategories } from '../tree';
 import { readChanges, type Position } from './changeLog';
 import { readProductIds, readProducts, readPromotions, readStock, selectSources } from './rows';
 
 const BATCH = 200;
-const DAY_MS = 86_400_000;
 
 /** Ended promotions are kept this long, in case the clock is put back. */
 const REMEMBER_MS = 30 * DAY_MS;

@@ -1,4 +1,5 @@
 import { compile } from 'html-to-text';
+import { entryOf } from '../../maps';
 import { quoted, RowError, tryRow, type FileNotes } from '../items';
 import { LIMITS } from '../limits';
 import { nameKey, tidyLine } from '../words';
@@ -107,7 +108,7 @@ export function readYml(text: string, notes: FileNotes): RawRow[] {
   const groups = new Map<string | FeedElement, FeedElement[]>();
   for (const offer of feed.offers) {
     const key = offer.attributes.group_id || offer;
-    if (!groups.get(key)?.push(offer)) groups.set(key, [offer]);
+    entryOf(groups, key, () => []).push(offer);
   }
 
   const rows: RawRow[] = [];
